@@ -1,0 +1,19 @@
+import { AuctionDraft } from './AuctionDraft';
+import { sortByOrder, type AuctionState } from './auctionState';
+import { appendLots } from './ops/lotOps';
+import { lotDetailsSchema } from './schemas/lot';
+import { teamSettingsSchema } from './schemas/team';
+import { createTeam } from './teams';
+
+/** Copies the teams and lots of `source` into `target`, without owners, sales or placeholders. */
+export function copyTeamsAndLots(source: AuctionState, target: AuctionState): AuctionState {
+  const draft = new AuctionDraft(target);
+  for (const team of sortByOrder(source.teams).filter(({ isPlaceholder }) => !isPlaceholder)) {
+    draft.setTeam(createTeam(draft.state, { ...teamSettingsSchema.parse(team), id: team.id }));
+  }
+  appendLots(
+    draft,
+    sortByOrder(source.lots).map(lot => ({ ...lotDetailsSchema.parse(lot), id: lot.id })),
+  );
+  return draft.state;
+}
