@@ -1,0 +1,52 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import type { AuctionState } from '../../../domain/auctionState';
+import { getAuctionCollection, getAuctionReference, type DocumentWriter } from '../database';
+import type { StoredAuction } from './loadAuction';
+
+export interface StateChange {
+  before: AuctionState;
+  after: AuctionState;
+}
+
+function writeBidChanges(writer: DocumentWriter, { before, after }: StateChange): void {
+  const collection = getAuctionCollection(after.auction.id, 'bids');
+  for (const bid of Object.values(after.bids)) {
+    const reference = collection.doc(bid.id);
+    if (!before.bids[bid.id]) {
+      writer.set(reference, { ...bid, serverTime: Timestamp.fromMillis(bid.serverTime) });
+    } else if (bid !== before.bids[bid.id]) {
+      const { state, rejectReason, previousTopBid } = bid;
+      writer.update(reference, { state, rejectReason, previousTopBid });
+    }
+  }
+}
+
+/** Writes the subcollection documents whose identity differs between `before` and `after`. */
+export function writeCollectionChanges(writer: DocumentWriter, change: StateChange): void {
+  const { before, after } = change;
+  for (const name of ['teams', 'lots', 'participants', 'opResults'] as const) {
+    const collection = getAuctionCollection(after.auction.id, name);
+    for (const [id, document] of Object.entries(after[name])) {
+      if (document !== before[name][id]) writer.set(collection.doc(id), document);
+    }
+    for (const id of Object.keys(before[name])) {
+      if (!after[name][id]) writer.delete(collection.doc(id));
+    }
+  }
+  writeBidChanges(writer, change);
+}
+
+/** The only write path of an existing auction. The commit fails if `stored` is out of date. */
+export function writeAuctionChanges(
+  writer: DocumentWriter,
+  stored: StoredAuction,
+  change: StateChange,
+): void {
+  const auction = {
+    ...change.after.auction,
+    revision: stored.auction.revision + 1,
+    updatedAt: Date.now(),
+  };
+  writer.update(getAuctionReference(auction.id), auction, { lastUpdateTime: stored.updateTime });
+  writeCollectionChanges(writer, change);
+}

@@ -1,0 +1,32 @@
+import { compact } from 'es-toolkit';
+import { indexById } from '../../../domain/auctionState';
+import { decideBids } from '../../../domain/bidding';
+import { submitOpsContract } from '../../../domain/callables/auctionContracts';
+import { applyOpBatch, parseOpBatch } from '../../../domain/ops/applyOpBatch';
+import { assertHost } from '../auctions/loadAuction';
+import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { defineCallable } from '../callable';
+import { loadActivePlan } from '../database';
+import { loadStateForOps } from './loadStateForOps';
+import { loadPendingBids } from './pendingBids';
+
+export const submitOps = defineCallable(submitOpsContract, async (input, userId) => {
+  const opBatch = parseOpBatch(input);
+  const validOps = compact(opBatch.ops.map(({ op }) => op));
+
+  await runAuctionCommit(input.auctionId, async ({ auction }) => {
+    assertHost(auction, userId);
+    // Read before the pending bids, so that a close is due only if every earlier bid is loaded.
+    const now = Date.now();
+    const [loadedState, pendingBids, plan] = await Promise.all([
+      loadStateForOps(auction, validOps),
+      loadPendingBids(auction.id),
+      loadActivePlan(userId),
+    ]);
+
+    const before = { ...loadedState, bids: { ...loadedState.bids, ...indexById(pendingBids) } };
+    const after = applyOpBatch(decideBids(before, pendingBids), opBatch, { now, plan });
+    return after === before ? null : { before, after };
+  });
+  return null;
+});
