@@ -1,0 +1,14 @@
+import type { SignInProvider } from '../../domain/schemas/user';
+
+export interface SignInToken {
+  idToken: string;
+  /** The unhashed nonce of an Apple token. */
+  rawNonce?: string;
+  /** Apple gives the name only on the device, and only at the first sign-in. */
+  displayName: string | null;
+}
+
+export interface SignInTokenProvider {
+  /** Shows the provider's own sign-in. Resolves to null if the user cancels. */
+  requestToken(provider: SignInProvider): Promise<SignInToken | null>;
+}

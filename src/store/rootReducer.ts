@@ -1,0 +1,16 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { rootApi } from './api/rootApi';
+import { connectionSlice } from './slices/connectionSlice';
+import { myAuctionsSlice } from './slices/myAuctionsSlice';
+import { opQueueSlice } from './slices/opQueueSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { snapshotsSlice } from './slices/snapshotsSlice';
+
+export const rootReducer = combineSlices(
+  rootApi,
+  connectionSlice,
+  myAuctionsSlice,
+  opQueueSlice,
+  sessionSlice,
+  snapshotsSlice,
+);
