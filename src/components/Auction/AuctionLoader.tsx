@@ -1,0 +1,66 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import type { ReactNode } from 'react';
+import type { Auction } from '../../../domain/schemas/auction';
+import { useRetry } from '../../hooks/useRetry';
+import { useWatchAuctionQuery } from '../../store/api/roomApi';
+import { useAppSelector, useAuctionSelector } from '../../store/hooks';
+import { selectAuction } from '../../store/selectors/auctionSelectors';
+import { selectIsOnline, selectSnapshotStatus } from '../../store/selectors/connectionSelectors';
+import { ActionButton } from '../Button/ActionButton';
+import { LoadingSkeleton } from '../Feedback/LoadingSkeleton';
+import { LoadFailure, StateMessage } from '../Feedback/StateMessage';
+import { Screen, ScreenBody } from '../Layout/Screen';
+import { ScreenHeader } from '../Layout/ScreenHeader';
+
+interface AuctionLoaderProps {
+  auctionId: string;
+  /** The header until the auction has loaded. */
+  title: string;
+  skeletonHeights: readonly number[];
+  children(auction: Auction): ReactNode;
+}
+
+function UnloadedContent({
+  auctionId,
+  skeletonHeights,
+}: Pick<AuctionLoaderProps, 'auctionId' | 'skeletonHeights'>) {
+  const navigation = useNavigation();
+  const status = useAuctionSelector(selectSnapshotStatus, auctionId);
+  const isOnline = useAppSelector(selectIsOnline);
+  const retryConnection = useRetry();
+
+  if (status === 'denied') {
+    return (
+      <StateMessage
+        icon={DoorClosed}
+        title="You're no longer in this auction"
+        message="It was deleted, or the host removed you."
+      >
+        <ActionButton
+          label="Back to My Auctions"
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
+      </StateMessage>
+    );
+  }
+  if (status === 'failed' || !isOnline) {
+    return <LoadFailure subject="this auction" isOffline={!isOnline} onRetry={retryConnection} />;
+  }
+  return <LoadingSkeleton blockHeights={skeletonHeights} />;
+}
+
+/** Watches an auction and renders its screen, or the loading, offline, failed or removed state. */
+export function AuctionLoader({ auctionId, title, skeletonHeights, children }: AuctionLoaderProps) {
+  useWatchAuctionQuery(auctionId);
+  const auction = useAuctionSelector(selectAuction, auctionId);
+  if (auction) return children(auction);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenBody>
+        <UnloadedContent auctionId={auctionId} skeletonHeights={skeletonHeights} />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import type { ComponentType } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { colors } from '../../theme/tokens';
+import { AppText, type TextTone, type TextVariant } from '../Text/AppText';
+
+/** A lucide icon, or artwork with the same props. */
+export type IconComponent = ComponentType<{ size: number; color: string }>;
+
+const VARIANTS = {
+  primary: { className: 'border-action bg-action', tone: 'text' },
+  secondary: { className: 'border-borderActive bg-surface', tone: 'text' },
+  highlight: { className: 'border-highlight bg-highlight', tone: 'onHighlight' },
+  danger: { className: 'border-danger/40 bg-danger/15', tone: 'danger' },
+  light: { className: 'border-text bg-text', tone: 'background' },
+  link: { className: 'border-transparent', tone: 'actionText' },
+} satisfies Record<string, { className: string; tone: TextTone }>;
+
+const SIZES = {
+  compact: { className: 'min-h-11 gap-1.5 px-3.5', textVariant: 'captionStrong', iconSize: 16 },
+  regular: { className: 'min-h-[54px] gap-2 px-5', textVariant: 'heading', iconSize: 20 },
+} satisfies Record<string, { className: string; textVariant: TextVariant; iconSize: number }>;
+
+interface ActionButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconComponent;
+  /** The screen must say why, in the label or beside the button. */
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isPending?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon: Icon,
+  isDisabled = false,
+  isPending = false,
+  accessibilityLabel = label,
+  className,
+}: ActionButtonProps) {
+  const { tone } = VARIANTS[variant];
+  const { textVariant, iconSize } = SIZES[size];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
+      onPress={() => onPress()}
+      className={clsx(
+        'flex-row items-center justify-center rounded-full border py-1.5 active:opacity-70',
+        VARIANTS[variant].className,
+        SIZES[size].className,
+        isDisabled && 'opacity-40',
+        className,
+      )}
+    >
+      {isPending && <ActivityIndicator size="small" color={colors[tone]} />}
+      {Icon && !isPending && <Icon size={iconSize} color={colors[tone]} />}
+      <AppText variant={textVariant} tone={tone} numberOfLines={2} className="shrink text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,16 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
+import { colors } from '../../theme/tokens';
+import { AppText } from '../Text/AppText';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <CircleAlert size={15} color={colors.danger} />
+      <AppText role="alert" variant="captionStrong" tone="danger" className="shrink">
+        {message}
+      </AppText>
+    </View>
+  );
+}

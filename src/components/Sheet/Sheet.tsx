@@ -1,0 +1,113 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../theme/tokens';
+import { DiscardPrompt, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
+
+const FADE_DURATION_MS = 160;
+const TOP_MARGIN = 24;
+const FULL_HEIGHT = ['100%'];
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Makes closing ask first. */
+  hasUnsavedChanges?: boolean;
+  /** For content that scrolls by itself, such as a SheetList. Otherwise the sheet fits and scrolls. */
+  isFullHeight?: boolean;
+}
+
+function useHardwareBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
+function SheetOverlay({
+  title,
+  subtitle,
+  onClose,
+  children,
+  hasUnsavedChanges,
+  isFullHeight,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [isDiscardPromptShown, setIsDiscardPromptShown] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsDiscardPromptShown(true) : onClose;
+  useHardwareBack(requestClose);
+
+  const content = (
+    <View
+      className={clsx('gap-4 px-gutter', isFullHeight && 'flex-1')}
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
+      {isDiscardPromptShown && (
+        <DiscardPrompt onKeep={() => setIsDiscardPromptShown(false)} onDiscard={onClose} />
+      )}
+      {children}
+    </View>
+  );
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable aria-hidden onPress={() => requestClose()} className="flex-1 bg-background/70" />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose={!hasUnsavedChanges}
+        onClose={onClose}
+        topInset={insets.top + TOP_MARGIN}
+        keyboardBlurBehavior="restore"
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        containerStyle={{ marginHorizontal: Math.max(0, (width - layout.readableWidth) / 2) }}
+      >
+        {isFullHeight ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted and its screen is focused. Its children render
+ * at the app's root, outside their screen's context, and receive new props one render late; keep
+ * the state of a text input in a child component or in react-hook-form.
+ */
+export function Sheet(props: SheetProps) {
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  );
+}

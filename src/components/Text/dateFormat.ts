@@ -1,0 +1,12 @@
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+
+/** "8 Jan", with the year if it is not the current one. */
+export function formatDay(time: number, now: number): string {
+  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "Today, 7:00 pm", "Tomorrow, 7:00 pm" or "16 Jan, 7:00 pm". */
+export function formatStartTime(time: number, now: number): string {
+  const day = ['Today', 'Tomorrow'][differenceInCalendarDays(time, now)] ?? formatDay(time, now);
+  return `${day}, ${format(time, 'h:mm aaa')}`;
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Pressable, View } from 'react-native';
+import { ActionButton } from '../../components/Button/ActionButton';
+import { Banner } from '../../components/Feedback/Banner';
+import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
+import { LoadFailure } from '../../components/Feedback/StateMessage';
+import { Screen, ScreenBody } from '../../components/Layout/Screen';
+import { TabHeader } from '../../components/Layout/ScreenHeader';
+import { SectionGrid } from '../../components/Layout/SectionGrid';
+import { useActivePlan } from '../../hooks/useActivePlan';
+import { usePaywall } from '../../hooks/usePaywall';
+import { useRetry } from '../../hooks/useRetry';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors/connectionSelectors';
+import { actionGlow, colors } from '../../theme/tokens';
+import { FirstAuctionPrompt } from './FirstAuctionPrompt';
+import { MembershipCard } from './MembershipCard';
+import { groupMemberships } from './membershipSections';
+
+function MembershipList({ onCreate, onJoin }: { onCreate(): void; onJoin(): void }) {
+  const { memberships, hasFailed } = useAppSelector(state => state.myAuctions);
+  const isOnline = useAppSelector(selectIsOnline);
+  const retryConnection = useRetry();
+
+  if (!memberships && (hasFailed || !isOnline)) {
+    return <LoadFailure subject="your auctions" isOffline={!isOnline} onRetry={retryConnection} />;
+  }
+  if (!memberships?.length) {
+    return (
+      <ScreenBody>
+        {memberships ? (
+          <FirstAuctionPrompt onCreate={onCreate} onJoin={onJoin} />
+        ) : (
+          <LoadingSkeleton blockHeights={[180, 104, 104, 78]} />
+        )}
+      </ScreenBody>
+    );
+  }
+  return (
+    <>
+      {!isOnline && (
+        <View className="px-gutter pb-3">
+          <Banner
+            icon={WifiOff}
+            tone="highlight"
+            title="You're offline."
+            message="Showing the last update."
+          />
+        </View>
+      )}
+      <SectionGrid
+        sections={groupMemberships(memberships)}
+        getKey={({ auction }) => auction.id}
+        renderCard={membership => <MembershipCard membership={membership} />}
+        ListFooterComponent={<View className="h-24" />}
+      />
+    </>
+  );
+}
+
+export function MyAuctionsScreen() {
+  const navigation = useNavigation();
+  const plan = useActivePlan();
+  const openPaywall = usePaywall();
+  const isEmpty = useAppSelector(state => state.myAuctions.memberships?.length === 0);
+
+  const openJoin = () => navigation.navigate('Join');
+  const openCreateForm = () => navigation.navigate('CreateAuction');
+  const handleCreate = () =>
+    plan === 'none' ? openPaywall({ reason: 'createAuction' }, openCreateForm) : openCreateForm();
+
+  return (
+    <Screen hasTabBar isFullWidth>
+      <TabHeader
+        title="My Auctions"
+        actions={
+          !isEmpty && (
+            <ActionButton
+              label="Join with code"
+              icon={KeyRound}
+              variant="secondary"
+              size="compact"
+              onPress={openJoin}
+            />
+          )
+        }
+      />
+      <MembershipList onCreate={handleCreate} onJoin={openJoin} />
+      <Pressable
+        role="button"
+        aria-label="New auction"
+        onPress={handleCreate}
+        className="absolute bottom-4 right-gutter h-[60px] w-[60px] items-center justify-center rounded-full bg-action active:opacity-70"
+        style={actionGlow}
+      >
+        <Plus size={28} color={colors.text} />
+      </Pressable>
+    </Screen>
+  );
+}

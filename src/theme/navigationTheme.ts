@@ -1,0 +1,14 @@
+import { DarkTheme, type Theme } from '@react-navigation/native';
+import { colors } from './tokens';
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.action,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+  },
+};
