@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The test renderer has no native views, and the bottom sheet warns about a missing handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+setUpTests();
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(() => {
+  // Firestore listeners update the store at any time, which `act` cannot enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,4 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { seedAuction } from './seedFunction';
+
+module.exports = { ...createFunctions(), seedAuction };
