@@ -1,0 +1,25 @@
+import { deburr } from 'es-toolkit';
+import type { LotDetails } from './schemas/lot';
+
+function normalizeText(text: string): string {
+  return deburr(text).toLowerCase();
+}
+
+/** The items whose text contains every word of `query`, ignoring case and accents. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return [...items];
+  return items.filter(item => {
+    const text = normalizeText(getText(item));
+    return words.every(word => text.includes(word));
+  });
+}
+
+/** Searches the label and the role. */
+export function searchLots<Item extends LotDetails>(lots: readonly Item[], query: string): Item[] {
+  return filterByQuery(lots, query, lot => `${lot.label} ${lot.role ?? ''}`);
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatAuctionAmount } from '../../../domain/amountFormat';
+import type { AmountUnit } from '../../../domain/schemas/auction';
+import type { Lot } from '../../../domain/schemas/lot';
+import { LotAvatar } from '../Artwork/LotAvatar';
+import { AppText } from '../Text/AppText';
+
+interface LotRowProps {
+  lot: Lot;
+  unit: AmountUnit;
+  /** Defaults to the lot's role. */
+  subtitle?: string | null;
+  /** Outside the pressable area, so it can be a control of its own, such as a drag handle. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** A lot with its price in gold once sold, and otherwise its base price. It has no side padding. */
+export function LotRow({ lot, unit, subtitle = lot.role, trailing, onPress }: LotRowProps) {
+  const amount = formatAuctionAmount(lot.soldPrice ?? lot.basePrice, unit);
+  const label = [lot.label, subtitle, amount].filter(Boolean).join(', ');
+  const content = (
+    <View className="min-h-[60px] flex-row items-center gap-3 py-2">
+      <LotAvatar lot={lot} />
+      <View className="flex-1">
+        <AppText variant="bodyStrong" numberOfLines={2} className="text-left">
+          {lot.label}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="text-left">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="displaySmall" tone={lot.status === 'sold' ? 'highlight' : 'text'}>
+        {amount}
+      </AppText>
+    </View>
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={() => onPress()}
+          className="flex-1 active:opacity-70"
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible aria-label={label} className="flex-1">
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
