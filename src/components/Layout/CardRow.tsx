@@ -1,0 +1,26 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from './Card';
+
+interface CardRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a virtualised list. Consecutive rows together look like a RowGroup. */
+export function CardRow({ isFirst, isLast, children }: CardRowProps) {
+  return (
+    <View
+      className={clsx(
+        'border-x border-border bg-surface px-4',
+        isFirst && 'rounded-t-card border-t',
+        isLast && 'rounded-b-card border-b',
+      )}
+    >
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
