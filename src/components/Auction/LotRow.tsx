@@ -1,8 +1,11 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
 import type { AmountUnit } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
+import { colors } from '../../theme/tokens';
 import { LotAvatar } from '../Artwork/LotAvatar';
 import { AppText } from '../Text/AppText';
 
@@ -13,11 +16,20 @@ interface LotRowProps {
   subtitle?: string | null;
   /** Outside the pressable area, so it can be a control of its own, such as a drag handle. */
   trailing?: ReactNode;
+  /** Makes a pressable row a checkbox. */
+  isChecked?: boolean;
   onPress?(): void;
 }
 
 /** A lot with its price in gold once sold, and otherwise its base price. It has no side padding. */
-export function LotRow({ lot, unit, subtitle = lot.role, trailing, onPress }: LotRowProps) {
+export function LotRow({
+  lot,
+  unit,
+  subtitle = lot.role,
+  trailing,
+  isChecked,
+  onPress,
+}: LotRowProps) {
   const amount = formatAuctionAmount(lot.soldPrice ?? lot.basePrice, unit);
   const label = [lot.label, subtitle, amount].filter(Boolean).join(', ');
   const content = (
@@ -36,13 +48,16 @@ export function LotRow({ lot, unit, subtitle = lot.role, trailing, onPress }: Lo
       <AppText variant="displaySmall" tone={lot.status === 'sold' ? 'highlight' : 'text'}>
         {amount}
       </AppText>
+      {isChecked === true && <SquareCheck size={22} color={colors.actionText} />}
+      {isChecked === false && <Square size={22} color={colors.textPlaceholder} />}
     </View>
   );
   return (
     <View className="flex-row items-center gap-2">
       {onPress ? (
         <Pressable
-          role="button"
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
           aria-label={label}
           onPress={() => onPress()}
           className="flex-1 active:opacity-70"

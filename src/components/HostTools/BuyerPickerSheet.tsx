@@ -1,0 +1,84 @@
+import Shield from 'lucide-react-native/icons/shield';
+import { View } from 'react-native';
+import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getRemainingBudget, isSquadFull } from '../../../domain/bidding';
+import { filterByQuery } from '../../../domain/lotSearch';
+import type { Auction } from '../../../domain/schemas/auction';
+import type { Lot } from '../../../domain/schemas/lot';
+import type { Team } from '../../../domain/schemas/team';
+import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
+import { TeamShield } from '../Artwork/TeamShield';
+import { StateMessage } from '../Feedback/StateMessage';
+import { OptionRow } from '../Input/OptionRow';
+import { Sheet } from '../Sheet/Sheet';
+import { SearchableSheetList } from './SearchableSheetList';
+
+const MAX_TEAM_COUNT_WITHOUT_SEARCH = 12;
+
+interface BuyerPickerSheetProps {
+  auction: Auction;
+  lot: Lot;
+  teams: Team[];
+  selectedTeamId: string | undefined;
+  onPick(teamId: string): void;
+  onClose(): void;
+}
+
+/** "700 left · 1 of 3 players", or why the team cannot buy. */
+export function describeBuyer(auction: Auction, team: Team): string {
+  const squadSize = formatCount(team.maxSquad, FORMAT_WORDING[auction.format].lotNoun);
+  const remainingBudget = formatAuctionAmount(getRemainingBudget(team), auction.unit);
+  const status = isSquadFull(team) ? 'Squad full' : `${remainingBudget} left`;
+  return `${status} · ${team.squadCount} of ${squadSize}`;
+}
+
+function searchTeams(teams: Team[], query: string): Team[] {
+  return filterByQuery(teams, query, team => team.name);
+}
+
+export function BuyerPickerSheet({
+  auction,
+  lot,
+  teams,
+  selectedTeamId,
+  onPick,
+  onClose,
+}: BuyerPickerSheetProps) {
+  const hasSearch = teams.length > MAX_TEAM_COUNT_WITHOUT_SEARCH;
+
+  const renderTeam = (team: Team) => (
+    <View key={team.id} className="pb-2">
+      <OptionRow
+        title={team.name}
+        subtitle={describeBuyer(auction, team)}
+        leading={<TeamShield team={team} />}
+        isSelected={team.id === selectedTeamId}
+        isDisabled={isSquadFull(team)}
+        onPress={() => onPick(team.id)}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      title="Pick a team"
+      subtitle={`Who gets ${lot.label}?`}
+      isFullHeight={hasSearch}
+      onClose={onClose}
+    >
+      {teams.length === 0 && (
+        <StateMessage icon={Shield} title="No teams yet" message="Add a team in Setup first." />
+      )}
+      {hasSearch ? (
+        <SearchableSheetList
+          noun="team"
+          items={teams}
+          searchItems={searchTeams}
+          renderRow={renderTeam}
+        />
+      ) : (
+        <View>{teams.map(renderTeam)}</View>
+      )}
+    </Sheet>
+  );
+}

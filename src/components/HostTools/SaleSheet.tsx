@@ -1,0 +1,106 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatAuctionAmount } from '../../../domain/amountFormat';
+import type { Auction } from '../../../domain/schemas/auction';
+import type { Lot } from '../../../domain/schemas/lot';
+import { FORMAT_WORDING } from '../../../domain/wording';
+import { TeamShield } from '../Artwork/TeamShield';
+import { ActionButton } from '../Button/ActionButton';
+import { AmountField } from '../Input/AmountField';
+import { RowGroup } from '../Layout/Card';
+import { ListRow } from '../Layout/ListRow';
+import { Sheet } from '../Sheet/Sheet';
+import { AppText } from '../Text/AppText';
+import { BuyerPickerSheet, describeBuyer } from './BuyerPickerSheet';
+import { getReturnWording, ReturnLotSheet } from './ReturnLotSheet';
+import { useSaleForm } from './useSaleForm';
+
+interface SaleSheetProps {
+  auction: Auction;
+  lot: Lot;
+  initialTeamId?: string;
+  /** Also called once the change is queued. */
+  onClose(): void;
+}
+
+function describeLot({ unit }: Auction, lot: Lot): string {
+  const price =
+    lot.soldPrice === null
+      ? `Base ${formatAuctionAmount(lot.basePrice, unit)}`
+      : `Sold for ${formatAuctionAmount(lot.soldPrice, unit)}`;
+  return lot.role ? `${price} · ${lot.role}` : price;
+}
+
+/** Assigns a lot that is not sold to a team, or corrects or reverses the sale of one that is. */
+export function SaleSheet({ auction, lot, initialTeamId, onClose }: SaleSheetProps) {
+  const form = useSaleForm({ auction, lot, initialTeamId, onSaved: onClose });
+  const [step, setStep] = useState<'price' | 'buyer' | 'return'>('price');
+  const showPriceStep = () => setStep('price');
+  const { buyer } = form;
+  const isSold = lot.status === 'sold';
+
+  if (step === 'return') {
+    return (
+      <ReturnLotSheet auction={auction} lot={lot} onReturned={onClose} onClose={showPriceStep} />
+    );
+  }
+  if (step === 'buyer' || !buyer) {
+    return (
+      <BuyerPickerSheet
+        auction={auction}
+        lot={lot}
+        teams={form.teams}
+        selectedTeamId={buyer?.id}
+        onPick={teamId => {
+          form.selectBuyer(teamId);
+          showPriceStep();
+        }}
+        onClose={buyer ? showPriceStep : onClose}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={lot.label}
+      subtitle={describeLot(auction, lot)}
+      hasUnsavedChanges={form.isPriceEdited}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <ListRow
+          title={buyer.name}
+          subtitle={describeBuyer(auction, buyer)}
+          leading={<TeamShield team={buyer} />}
+          trailing={
+            <AppText variant="captionStrong" tone="actionText">
+              Change
+            </AppText>
+          }
+          onPress={() => setStep('buyer')}
+        />
+      </RowGroup>
+      <AmountField
+        control={form.control}
+        name="price"
+        label="Price"
+        unit={auction.unit}
+        returnKeyType="done"
+      />
+      <View className="gap-2.5">
+        <ActionButton
+          label={isSold ? 'Save correction' : `Assign ${FORMAT_WORDING[auction.format].lotNoun}`}
+          onPress={form.submitSale}
+        />
+        {isSold && (
+          <ActionButton
+            label={getReturnWording(auction).action}
+            icon={Undo2}
+            variant="secondary"
+            onPress={() => setStep('return')}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
