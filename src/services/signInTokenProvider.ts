@@ -6,6 +6,8 @@ export interface SignInToken {
   rawNonce?: string;
   /** Apple gives the name only on the device, and only at the first sign-in. */
   displayName: string | null;
+  /** Apple requires this when the account is deleted, within five minutes of the sign-in. */
+  revokeAuthorization?(firebaseIdToken: string): Promise<void>;
 }
 
 export interface SignInTokenProvider {
