@@ -44,6 +44,7 @@ export function BuyerPickerSheet({
   onPick,
   onClose,
 }: BuyerPickerSheetProps) {
+  const { teamNoun } = FORMAT_WORDING[auction.format];
   const hasSearch = teams.length > MAX_TEAM_COUNT_WITHOUT_SEARCH;
 
   const renderTeam = (team: Team) => (
@@ -61,17 +62,21 @@ export function BuyerPickerSheet({
 
   return (
     <Sheet
-      title="Pick a team"
+      title={`Pick a ${teamNoun}`}
       subtitle={`Who gets ${lot.label}?`}
       isFullHeight={hasSearch}
       onClose={onClose}
     >
       {teams.length === 0 && (
-        <StateMessage icon={Shield} title="No teams yet" message="Add a team in Setup first." />
+        <StateMessage
+          icon={Shield}
+          title={`No ${teamNoun}s yet`}
+          message={`Add a ${teamNoun} in Setup first.`}
+        />
       )}
       {hasSearch ? (
         <SearchableSheetList
-          noun="team"
+          noun={teamNoun}
           items={teams}
           searchItems={searchTeams}
           renderRow={renderTeam}
