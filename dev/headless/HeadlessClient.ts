@@ -1,7 +1,8 @@
 import pTimeout from 'p-timeout';
-import { getOpenLot, type AuctionState } from '../../domain/auctionState';
+import { getOpenLot, sortByOrder, type AuctionState } from '../../domain/auctionState';
 import type { RefusalReason } from '../../domain/refusals';
 import type { Bid } from '../../domain/schemas/bid';
+import type { Lot } from '../../domain/schemas/lot';
 import type { HostAction } from '../../src/store/actions/enqueueOps';
 import { bidsApi } from '../../src/store/api/bidsApi';
 import { getFailureReason } from '../../src/store/api/requests';
@@ -9,14 +10,20 @@ import { roomApi } from '../../src/store/api/roomApi';
 import { sessionApi } from '../../src/store/api/sessionApi';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import { selectIsFresh } from '../../src/store/selectors/connectionSelectors';
-import { selectUnconfirmedOps } from '../../src/store/selectors/opQueueSelectors';
+import {
+  selectConfirmedState,
+  selectUnconfirmedOps,
+} from '../../src/store/selectors/opQueueSelectors';
 import { selectOptimisticState } from '../../src/store/selectors/optimisticState';
 import { startSession } from '../../src/store/sync/startSession';
 import type { RootState } from '../../src/store/types';
 import { closeEmulatorClient } from '../emulators/emulatorClient';
-import type { HeadlessServices } from './headlessServices';
+import type { TestAccount } from '../fixtures/testAccounts';
+import { createHeadlessServices, type HeadlessServices } from './headlessServices';
 
 const WAIT_TIMEOUT_MS = 30_000;
+/** A long queue gets longer to sync. */
+const SYNC_TIMEOUT_MS_PER_OP = 100;
 
 /** The app's own store without its screens, for tests, simulations and benchmarks. */
 export class HeadlessClient {
@@ -28,6 +35,13 @@ export class HeadlessClient {
     this.services = services;
     this.store = createAppStore(services);
     this.stopSession = this.store.dispatch(startSession());
+  }
+
+  /** A new device on which `account` has signed in. */
+  static async connectAccount(account: TestAccount): Promise<HeadlessClient> {
+    const client = new HeadlessClient(createHeadlessServices(account));
+    await client.signIn();
+    return client;
   }
 
   async signIn(): Promise<void> {
@@ -63,6 +77,23 @@ export class HeadlessClient {
     const auctionState = selectOptimisticState(this.store.getState(), auctionId);
     if (!auctionState) throw new Error(`auctionId=${auctionId} is not loaded`);
     return auctionState;
+  }
+
+  /** Every lot in order, loaded as the lists of a bidder or a spectator load them. */
+  async loadLots(auctionId: string): Promise<Lot[]> {
+    const { watchLots } = roomApi.endpoints;
+    const argument = { auctionId, filter: {} };
+    const selectLots = (state: RootState) => watchLots.select(argument)(state).data?.value;
+    const subscription = this.store.dispatch(watchLots.initiate(argument));
+    await this.waitUntil(state => selectLots(state) !== undefined);
+    subscription.unsubscribe();
+    return sortByOrder(selectLots(this.store.getState()) ?? {});
+  }
+
+  /** Turns the network off, and waits until the store has closed its Firestore stream. */
+  async disconnectNetwork(): Promise<void> {
+    this.services.network.setAvailable(false);
+    await this.waitUntil(state => !state.connection.isServerResponding);
   }
 
   /** Dispatches `action`, and throws if the device refuses it. */
@@ -114,12 +145,24 @@ export class HeadlessClient {
     });
   }
 
+  /** Like `waitForAuction`, without the effect of pending bids and queued ops. */
+  waitForConfirmedState(
+    auctionId: string,
+    predicate: (auctionState: AuctionState) => boolean,
+  ): Promise<void> {
+    return this.waitUntil(state => {
+      const auctionState = selectConfirmedState(state, auctionId);
+      return auctionState !== null && predicate(auctionState);
+    });
+  }
+
   /** Waits for a current snapshot that includes every op of this device. */
-  waitUntilSynced(auctionId: string, timeoutMs?: number): Promise<void> {
+  waitUntilSynced(auctionId: string, timeoutMs = WAIT_TIMEOUT_MS): Promise<void> {
+    const opCount = selectUnconfirmedOps(this.store.getState(), auctionId).length;
     return this.waitUntil(
       state =>
         selectIsFresh(state, auctionId) && selectUnconfirmedOps(state, auctionId).length === 0,
-      timeoutMs,
+      timeoutMs + opCount * SYNC_TIMEOUT_MS_PER_OP,
     );
   }
 }

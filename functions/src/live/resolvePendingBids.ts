@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { createAuctionState, indexById } from '../../../domain/auctionState';
 import { decideBids } from '../../../domain/bidding';
 import { resolveStaleBidsContract } from '../../../domain/callables/auctionContracts';
@@ -60,13 +61,15 @@ export function resolvePendingBids(auctionId: string): Promise<void> {
   });
 }
 
-export const onBidCreated = onDocumentCreated(
-  { document: 'auctions/{auctionId}/bids/{bidId}', retry: true },
-  async event => {
-    // A bid entered by the host is created already accepted.
-    if (event.data?.get('state') === 'pending') await resolvePendingBids(event.params.auctionId);
-  },
-);
+export function defineOnBidCreated(minInstances: GlobalOptions['minInstances']) {
+  return onDocumentCreated(
+    { document: 'auctions/{auctionId}/bids/{bidId}', retry: true, minInstances },
+    async event => {
+      // A bid entered by the host is created already accepted.
+      if (event.data?.get('state') === 'pending') await resolvePendingBids(event.params.auctionId);
+    },
+  );
+}
 
 export const resolveStaleBids = defineCallable(
   resolveStaleBidsContract,

@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
+import type { GlobalOptions } from 'firebase-functions/options';
+import type { z } from 'zod';
 import { indexById } from '../../../domain/auctionState';
 import { decideBids } from '../../../domain/bidding';
 import { submitOpsContract } from '../../../domain/callables/auctionContracts';
-import { applyOpBatch, parseOpBatch } from '../../../domain/ops/applyOpBatch';
+import { applyOpBatch, isOpProcessed, parseOpBatch } from '../../../domain/ops/applyOpBatch';
 import { assertHost } from '../auctions/loadAuction';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
 import { defineCallable } from '../callable';
@@ -10,12 +12,15 @@ import { loadActivePlan } from '../database';
 import { loadStateForOps } from './loadStateForOps';
 import { loadPendingBids } from './pendingBids';
 
-export const submitOps = defineCallable(submitOpsContract, async (input, userId) => {
+async function submitOps(input: z.output<typeof submitOpsContract.input>, userId: string) {
   const opBatch = parseOpBatch(input);
   const validOps = compact(opBatch.ops.map(({ op }) => op));
 
   await runAuctionCommit(input.auctionId, async ({ auction }) => {
     assertHost(auction, userId);
+    const { queueId, ops } = opBatch;
+    if (ops.every(({ sequence }) => isOpProcessed(auction, { queueId, sequence }))) return null;
+
     // Read before the pending bids, so that a close is due only if every earlier bid is loaded.
     const now = Date.now();
     const [loadedState, pendingBids, plan] = await Promise.all([
@@ -29,4 +34,8 @@ export const submitOps = defineCallable(submitOpsContract, async (input, userId)
     return after === before ? null : { before, after };
   });
   return null;
-});
+}
+
+export function defineSubmitOps(minInstances: GlobalOptions['minInstances']) {
+  return defineCallable(submitOpsContract, submitOps, { minInstances });
+}

@@ -1,34 +1,48 @@
+import { pick } from 'es-toolkit';
 import { AuctionDraft } from '../../../domain/AuctionDraft';
-import { isRunning, type AuctionState } from '../../../domain/auctionState';
+import { isRunning } from '../../../domain/auctionState';
 import { applyOpToDraft } from '../../../domain/ops/applyOp';
+import { summarizeOp } from '../../../domain/ops/summarizeOp';
 import { getActivePlan } from '../../../domain/plans';
 import type { RefusalReason } from '../../../domain/refusals';
 import { createRefusal, SUCCESS, type Result } from '../../../domain/result';
 import { auctionOpSchema, type AuctionOp, type OpRequest } from '../../../domain/schemas/op';
-import { selectConfirmedState } from '../selectors/opQueueSelectors';
+import { selectIsDisconnected } from '../selectors/connectionSelectors';
+import { selectConfirmedState, selectIsStartPending } from '../selectors/opQueueSelectors';
 import { selectOptimisticState } from '../selectors/optimisticState';
 import { getServerNow } from '../serverTime';
-import { opsEnqueued } from '../slices/opQueueSlice';
-import type { AppThunk } from '../types';
+import { opsEnqueued, type NewOp } from '../slices/opQueueSlice';
+import type { AppThunk, RootState } from '../types';
 
 /** A host's change. It returns at once, whether or not there is a connection. */
 export type HostAction = AppThunk<Result<RefusalReason>>;
 
-function buysForUnconfirmedTeam(confirmedState: AuctionState, op: AuctionOp): boolean {
+/** The rules that depend on what the server has confirmed, which the optimistic state hides. */
+function validateSyncState(
+  state: RootState,
+  auctionId: string,
+  op: AuctionOp,
+): Result<RefusalReason> {
+  if (op.type === 'start') {
+    // A queued Start would open the auction whenever the connection happened to return.
+    if (selectIsDisconnected(state, auctionId)) return createRefusal('offline');
+    if (selectIsStartPending(state, auctionId)) return createRefusal('auction already started');
+  }
+  const confirmedState = selectConfirmedState(state, auctionId);
   const isPurchase =
     op.type === 'placeBidForTeam' || op.type === 'assignLot' || op.type === 'correctSale';
-  return isPurchase && isRunning(confirmedState.auction) && !confirmedState.teams[op.teamId];
+  if (!isPurchase || !confirmedState || !isRunning(confirmedState.auction)) return SUCCESS;
+  return confirmedState.teams[op.teamId] ? SUCCESS : createRefusal('team unconfirmed');
 }
 
 /** Queues all of `requests`, or none if the device can already tell that one would be refused. */
 export const enqueueOps =
   (auctionId: string, requests: OpRequest[]): HostAction =>
   (dispatch, getState, { clock }) => {
-    const confirmedState = selectConfirmedState(getState(), auctionId);
     const optimisticState = selectOptimisticState(getState(), auctionId);
     const { userId, profile } = getState().session;
-    if (!confirmedState || !optimisticState) return createRefusal('auction not found');
-    if (confirmedState.auction.hostId !== userId) return createRefusal('not host');
+    if (!optimisticState) return createRefusal('auction not found');
+    if (optimisticState.auction.hostId !== userId) return createRefusal('not host');
 
     const now = dispatch(getServerNow());
     // The JSON round trip drops undefined fields, which a callable would send as null.
@@ -39,15 +53,20 @@ export const enqueueOps =
     // Until the profile has loaded, only the server checks the plan.
     const context = { now, plan: profile ? getActivePlan(profile, now) : 'premium' } as const;
     const draft = new AuctionDraft(optimisticState);
+    const auction = pick(draft.auction, ['name', 'format', 'unit']);
+    const newOps: NewOp[] = [];
     for (const op of ops) {
-      if (buysForUnconfirmedTeam(confirmedState, op)) return createRefusal('team unconfirmed');
+      const syncOutcome = validateSyncState(getState(), auctionId, op);
+      if (!syncOutcome.ok) return syncOutcome;
+      newOps.push({ payload: op, description: { auction, summary: summarizeOp(draft.state, op) } });
+
       const auctionBefore = draft.auction;
       const outcome = applyOpToDraft(draft, op, context);
       // A sale that fails returns its lot to the pool, which the server must do and list too.
       const isFailedSale = op.type === 'closeLot' && draft.auction !== auctionBefore;
       if (!outcome.ok && !isFailedSale) return outcome;
     }
-    dispatch(opsEnqueued({ auctionId, ops, createdAt: clock.getDeviceTime() }));
+    dispatch(opsEnqueued({ auctionId, ops: newOps, createdAt: clock.getDeviceTime() }));
     return SUCCESS;
   };
 

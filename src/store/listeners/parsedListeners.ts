@@ -1,5 +1,6 @@
 import {
   onSnapshot,
+  type DocumentChange,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -50,6 +51,10 @@ export function subscribeToDocument<Data>(
   });
 }
 
+function isLocalWrite({ type, doc }: DocumentChange): boolean {
+  return type !== 'removed' && doc.metadata.hasPendingWrites;
+}
+
 /**
  * Parses only the changed documents, so the others keep their identity. A document that this
  * device is writing appears once the server has stored it.
@@ -61,20 +66,31 @@ export function subscribeToQuery<Document>(
   getKey = (snapshot: DocumentSnapshot) => snapshot.id,
 ): Unsubscribe {
   let documents: DocumentsById<Document> = {};
+  let wasFromCache: boolean | undefined;
+  const unappliedChanges: DocumentChange[] = [];
+
+  function applyChanges() {
+    if (unappliedChanges.length > 0) documents = { ...documents };
+    for (const { type, doc } of unappliedChanges.splice(0)) {
+      if (type === 'removed') {
+        delete documents[getKey(doc)];
+      } else if (!doc.metadata.hasPendingWrites) {
+        documents[getKey(doc)] = parseDocument(schema, doc);
+      }
+    }
+    return documents;
+  }
+
   return onSnapshot(query, WITH_METADATA, {
-    next: snapshot =>
-      publishUpdate(observer, snapshot.metadata.fromCache, () => {
-        const changes = snapshot.docChanges(WITH_METADATA);
-        if (changes.length > 0) documents = { ...documents };
-        for (const { type, doc } of changes) {
-          if (type === 'removed') {
-            delete documents[getKey(doc)];
-          } else if (!doc.metadata.hasPendingWrites) {
-            documents[getKey(doc)] = parseDocument(schema, doc);
-          }
-        }
-        return documents;
-      }),
+    next(snapshot) {
+      const { fromCache } = snapshot.metadata;
+      const changes = snapshot.docChanges(WITH_METADATA);
+      unappliedChanges.push(...changes);
+      // Published, the echo of a local write would pass for an answer from a stalled server.
+      if (fromCache === wasFromCache && changes.some(isLocalWrite)) return;
+      wasFromCache = fromCache;
+      publishUpdate(observer, fromCache, applyChanges);
+    },
     error: observer.onError,
   });
 }

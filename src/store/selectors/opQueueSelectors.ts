@@ -35,3 +35,9 @@ export function selectUnsentOpCount(state: RootState, auctionId: string): number
 export function selectIsStartPending(state: RootState, auctionId: string): boolean {
   return selectUnconfirmedOps(state, auctionId).some(op => op.type === 'start');
 }
+
+export function selectStorageFailure({ opQueue }: RootState): 'read' | 'write' | null {
+  const { readOpQueue, writeHostData, writeUserCache } = opQueue.storageFailures;
+  if (writeHostData || writeUserCache) return 'write';
+  return readOpQueue ? 'read' : null;
+}

@@ -1,9 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getOpId } from '../../../domain/ops/applyOpBatch';
 import type { RefusalReason } from '../../../domain/refusals';
-import type { AuctionOp } from '../../../domain/schemas/op';
 import type { StoredOpQueue } from '../storage/opQueueStorage';
+import type { QueuedOp } from '../storage/storedSchemas';
 import { sessionEnded, sessionStarted } from './sessionSlice';
+import { watchInterrupted } from './snapshotsSlice';
+
+export type StorageOperation = 'readOpQueue' | 'writeHostData' | 'writeUserCache';
+export type NewOp = Pick<QueuedOp, 'payload' | 'description'>;
 
 interface OpQueueState extends StoredOpQueue {
   /**
@@ -12,12 +16,13 @@ interface OpQueueState extends StoredOpQueue {
    */
   queueId: string;
   lastSequence: number;
-  hasStorageFailed: boolean;
+  /** True for each operation whose last attempt failed. */
+  storageFailures: Record<StorageOperation, boolean>;
 }
 
 interface NewOps {
   auctionId: string;
-  ops: AuctionOp[];
+  ops: NewOp[];
   createdAt: number;
 }
 
@@ -26,7 +31,7 @@ const initialState: OpQueueState = {
   lastSequence: 0,
   ops: [],
   failedOps: [],
-  hasStorageFailed: false,
+  storageFailures: { readOpQueue: false, writeHostData: false, writeUserCache: false },
 };
 
 function pickByIds<Op extends { id: string }>(ops: Op[], ids: string[]): Op[] {
@@ -44,15 +49,16 @@ export const opQueueSlice = createSlice({
   initialState,
   reducers: {
     opsEnqueued(state, { payload: { auctionId, ops, createdAt } }: PayloadAction<NewOps>) {
-      for (const op of ops) {
+      for (const { payload, description } of ops) {
         state.lastSequence += 1;
         state.ops.push({
           id: getOpId(state.queueId, state.lastSequence),
           auctionId,
           queueId: state.queueId,
           sequence: state.lastSequence,
-          type: op.type,
-          payload: op,
+          type: payload.type,
+          payload,
+          description,
           createdAt,
           attempts: 0,
           isAcknowledged: false,
@@ -67,8 +73,8 @@ export const opQueueSlice = createSlice({
     },
     opsFailed(state, action: PayloadAction<{ ids: string[]; reason: RefusalReason }>) {
       const { ids, reason } = action.payload;
-      for (const { id, auctionId, payload } of pickByIds(state.ops, ids)) {
-        state.failedOps.push({ id, auctionId, payload, reason });
+      for (const { id, auctionId, type, description } of pickByIds(state.ops, ids)) {
+        state.failedOps.push({ id, auctionId, type, description, reason });
       }
       state.ops = omitByIds(state.ops, ids);
     },
@@ -84,8 +90,11 @@ export const opQueueSlice = createSlice({
       state.ops = state.ops.filter(op => op.auctionId !== auctionId);
       state.failedOps = state.failedOps.filter(op => op.auctionId !== auctionId);
     },
-    storageFailureChanged(state, { payload }: PayloadAction<boolean>) {
-      state.hasStorageFailed = payload;
+    storageFailed(state, { payload: operation }: PayloadAction<StorageOperation>) {
+      state.storageFailures[operation] = true;
+    },
+    storageRecovered(state, { payload: operation }: PayloadAction<StorageOperation>) {
+      state.storageFailures[operation] = false;
     },
   },
   extraReducers: builder =>
@@ -97,6 +106,11 @@ export const opQueueSlice = createSlice({
         failedOps,
         lastSequence: ops.at(-1)?.sequence ?? 0,
       }))
+      .addCase(watchInterrupted, (state, { payload: { auctionId, status } }) => {
+        if (status !== 'denied') return;
+        // The server processed these ops before the deletion, and no snapshot will confirm them.
+        state.ops = state.ops.filter(op => op.auctionId !== auctionId || !op.isAcknowledged);
+      })
       .addCase(sessionEnded, () => initialState),
 });
 
@@ -108,5 +122,6 @@ export const {
   opsConfirmed,
   failedOpsDismissed,
   auctionOpsDiscarded,
-  storageFailureChanged,
+  storageFailed,
+  storageRecovered,
 } = opQueueSlice.actions;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
 import type { AuctionState } from '../../../domain/auctionState';
 import { sessionEnded } from './sessionSlice';
 
@@ -32,8 +33,8 @@ export const snapshotsSlice = createSlice({
     },
     copyRestored(state, { payload }: SnapshotAction<{ auctionState: AuctionState }>) {
       const snapshot = state[payload.auctionId];
-      if (snapshot && snapshot.status !== 'denied')
-        snapshot.confirmedState ??= payload.auctionState;
+      if (!snapshot || snapshot.status === 'denied') return;
+      snapshot.confirmedState ??= payload.auctionState;
     },
     snapshotReceived(state, { payload }: SnapshotAction<{ auctionState: AuctionState }>) {
       const snapshot = state[payload.auctionId];
@@ -49,7 +50,9 @@ export const snapshotsSlice = createSlice({
     },
     staleBidsFound(state, { payload }: SnapshotAction<{ bidIds: string[] }>) {
       const snapshot = state[payload.auctionId];
-      if (snapshot) snapshot.staleBidIds = payload.bidIds;
+      // An unchanged snapshot keeps its cached prediction.
+      if (!snapshot || isEqual(snapshot.staleBidIds, payload.bidIds)) return;
+      snapshot.staleBidIds = payload.bidIds;
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
-import { indexById, type AuctionState } from '../../../domain/auctionState';
+import { getLotCount, indexById, type AuctionState } from '../../../domain/auctionState';
 import { auctionSchema } from '../../../domain/schemas/auction';
 import { bidSchema } from '../../../domain/schemas/bid';
 import { lotSchema, type Lot } from '../../../domain/schemas/lot';
@@ -64,7 +64,9 @@ export async function readAuctionCopy(
     keys.filter(key => key.startsWith(prefix + SHARD_PREFIX)).map(key => values[key]),
   );
   if (!parts.success || !shards.success) return null;
-  return { ...parts.data, lots: indexById(shards.data.flat()) };
+  const lots = shards.data.flat();
+  const isComplete = lots.length === getLotCount(parts.data.auction);
+  return isComplete ? { ...parts.data, lots: indexById(lots) } : null;
 }
 
 /** Atomically writes the parts of `current` that differ from `saved`, or all if that is unknown. */

@@ -1,4 +1,4 @@
-import { difference, sortBy } from 'es-toolkit';
+import { difference, groupBy, sortBy } from 'es-toolkit';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { failedOpSchema, queuedOpSchema, type FailedOp, type QueuedOp } from './storedSchemas';
 import { getUserPrefix, listKeys, readValues, removeKeys, writeValues } from './versionedStorage';
@@ -10,6 +10,11 @@ export interface StoredOpQueue {
 
 function getQueuePrefix(userId: string): string {
   return `${getUserPrefix(userId)}ops/`;
+}
+
+/** Keeps each queue together: sequence numbers overlap after a session that could not read them. */
+function sortOps(ops: QueuedOp[]): QueuedOp[] {
+  return Object.values(groupBy(sortBy(ops, ['sequence']), op => op.queueId)).flat();
 }
 
 /** An op that cannot be read becomes a failed op, and stays in storage until it is dismissed. */
@@ -24,11 +29,17 @@ export async function readOpQueue(storage: KeyValueStorage, userId: string) {
       ops.push(queuedOp);
     } else {
       const [auctionId = '', id = ''] = key.slice(prefix.length).split('/');
-      const unreadableOp: FailedOp = { id, auctionId, payload: null, reason: 'invalid op' };
+      const unreadableOp: FailedOp = {
+        id,
+        auctionId,
+        type: null,
+        description: null,
+        reason: 'invalid op',
+      };
       failedOps.push(failedOpSchema.safeParse(value).data ?? unreadableOp);
     }
   }
-  return { ops: sortBy(ops, ['sequence']), failedOps } satisfies StoredOpQueue;
+  return { ops: sortOps(ops), failedOps } satisfies StoredOpQueue;
 }
 
 /** Each op has its own key, so a tap writes one small value however long the queue is. */
@@ -37,6 +48,7 @@ export async function writeOpQueue(
   userId: string,
   { saved, current }: { saved: StoredOpQueue; current: StoredOpQueue },
 ): Promise<void> {
+  if (current.ops === saved.ops && current.failedOps === saved.failedOps) return;
   const getKey = (op: QueuedOp | FailedOp) => `${getQueuePrefix(userId)}${op.auctionId}/${op.id}`;
   const savedOps = [...saved.ops, ...saved.failedOps];
   const currentOps = [...current.ops, ...current.failedOps];

@@ -2,8 +2,15 @@ import { z } from 'zod';
 import { refusalReasonSchema } from '../../../domain/refusals';
 import { auctionSchema } from '../../../domain/schemas/auction';
 import { auctionOpSchema, opTypeSchema } from '../../../domain/schemas/op';
+import { opResultSchema } from '../../../domain/schemas/opResult';
 import { participantSchema } from '../../../domain/schemas/participant';
 import { userSchema } from '../../../domain/schemas/user';
+
+/** Enough to describe an op to the host after its auction has been deleted. */
+const opDescriptionSchema = z.object({
+  auction: auctionSchema.pick({ name: true, format: true, unit: true }),
+  summary: opResultSchema.shape.summary,
+});
 
 export const queuedOpSchema = z.object({
   id: z.string(),
@@ -12,6 +19,7 @@ export const queuedOpSchema = z.object({
   sequence: z.int(),
   type: opTypeSchema,
   payload: auctionOpSchema,
+  description: opDescriptionSchema,
   /** On the device's clock. */
   createdAt: z.number(),
   /** Submissions that got no answer. */
@@ -25,7 +33,9 @@ export type QueuedOp = z.infer<typeof queuedOpSchema>;
 export const failedOpSchema = z.object({
   id: z.string(),
   auctionId: z.string(),
-  payload: auctionOpSchema.nullable(),
+  /** Null, like `description`, for an op that cannot be read. */
+  type: opTypeSchema.nullable(),
+  description: opDescriptionSchema.nullable(),
   reason: refusalReasonSchema,
 });
 export type FailedOp = z.infer<typeof failedOpSchema>;

@@ -2,7 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { attemptAsync } from 'es-toolkit';
 import type { AuctionState } from '../../../domain/auctionState';
 import { isOpProcessed } from '../../../domain/ops/applyOpBatch';
-import { opsConfirmed, storageFailureChanged } from '../slices/opQueueSlice';
+import {
+  opsConfirmed,
+  storageFailed,
+  storageRecovered,
+  type StorageOperation,
+} from '../slices/opQueueSlice';
 import { removeOtherAuctionCopies, writeAuctionCopy } from '../storage/auctionCopyStorage';
 import { writeOpQueue, type StoredOpQueue } from '../storage/opQueueStorage';
 import type { UserCache } from '../storage/storedSchemas';
@@ -30,17 +35,23 @@ function selectHostedStates({ snapshots, session }: RootState): AuctionState[] {
 }
 
 /** Repeats `write` until it succeeds. The host sees the failure in the meantime. */
-async function writeWithRetry(context: SyncContext, write: () => Promise<void>): Promise<void> {
-  const { dispatch, services } = context;
+async function writeWithRetry(
+  context: SyncContext,
+  operation: StorageOperation,
+  write: () => Promise<void>,
+): Promise<void> {
+  const { dispatch, getState, services } = context;
   for (let failureCount = 0; ; failureCount += 1) {
     const [error] = await context.waitForPromise(attemptAsync(write));
     if (!error) {
-      if (failureCount > 0) dispatch(storageFailureChanged(false));
+      if (failureCount > 0) dispatch(storageRecovered(operation));
       return;
     }
-    if (failureCount === 0) services.crashReporter.recordError(error, 'writeStorage');
-    dispatch(storageFailureChanged(true));
-    await context.waitForDelay(STORAGE_RETRY_MS);
+    if (failureCount === 0) services.crashReporter.recordError(error, operation);
+    dispatch(storageFailed(operation));
+    // The next op is small, and may fit where a whole copy does not.
+    const { ops } = getState().opQueue;
+    await context.waitUntil(state => state.opQueue.ops !== ops, STORAGE_RETRY_MS);
   }
 }
 
@@ -65,7 +76,7 @@ export const persistHostData: SyncTask = async context => {
 
   for (;;) {
     const { opQueue, snapshots } = getState();
-    await writeWithRetry(context, saveChanges);
+    await writeWithRetry(context, 'writeHostData', saveChanges);
     const confirmedOps = savedStates.flatMap(({ auction }) =>
       savedQueue.ops.filter(op => op.auctionId === auction.id && isOpProcessed(auction, op)),
     );
@@ -86,7 +97,7 @@ export const persistUserCache: SyncTask = async context => {
   for (;;) {
     await waitUntil(state => selectUserCache(state) !== savedCache);
     const cache = selectUserCache(getState());
-    await writeWithRetry(context, async () => {
+    await writeWithRetry(context, 'writeUserCache', async () => {
       await writeValues(services.storage, { [getUserCacheKey(userId)]: cache });
       if (cache.memberships?.length === savedCache.memberships?.length) return;
       await removeOtherAuctionCopies(services.storage, userId, auctionId =>

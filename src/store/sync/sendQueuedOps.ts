@@ -12,7 +12,8 @@ import type { SyncContext, SyncTask } from './syncContext';
 /** After this long without an answer, the host carries on as if offline. */
 const STALL_TIMEOUT_MS = 8000;
 const INITIAL_RETRY_MS = 500;
-const MAX_RETRY_MS = 10_000;
+/** A router can regain its uplink without the phone reporting a change of network. */
+const MAX_RETRY_MS = 2000;
 /** Sending the batch again cannot change these. An expired auth token, for example, is retried. */
 const PERMANENT_REASONS: readonly RefusalReason[] = [
   'auction not found',

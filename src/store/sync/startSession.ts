@@ -3,14 +3,15 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { rootApi } from '../api/rootApi';
 import { generateId } from '../ids';
 import { networkChanged, reconnectRequested } from '../slices/connectionSlice';
-import { storageFailureChanged } from '../slices/opQueueSlice';
+import { storageFailed } from '../slices/opQueueSlice';
 import { sessionEnded, sessionStarted } from '../slices/sessionSlice';
-import { readOpQueue } from '../storage/opQueueStorage';
+import { readOpQueue, type StoredOpQueue } from '../storage/opQueueStorage';
 import { deviceRecordSchema, userCacheSchema, type UserCache } from '../storage/storedSchemas';
 import { DEVICE_KEY, getUserCacheKey, readValue, writeValues } from '../storage/versionedStorage';
 import type { AppThunk } from '../types';
 
 const EMPTY_USER_CACHE: UserCache = { profile: null, memberships: null, clockOffsetMs: 0 };
+const EMPTY_QUEUE: StoredOpQueue = { ops: [], failedOps: [] };
 
 /** Connects the store to the network state and to Firebase Auth. Returns the stop function. */
 export const startSession = (): AppThunk<() => void> => (dispatch, getState, services) => {
@@ -19,9 +20,8 @@ export const startSession = (): AppThunk<() => void> => (dispatch, getState, ser
   let deviceId = generateId(services);
   let isStopped = false;
 
-  function handleStorageError(error: unknown): undefined {
+  function reportError(error: unknown): undefined {
     services.crashReporter.recordError(error, 'startSession');
-    dispatch(storageFailureChanged(true));
   }
 
   function endSession() {
@@ -31,14 +31,14 @@ export const startSession = (): AppThunk<() => void> => (dispatch, getState, ser
   }
 
   async function restoreUser(userId: string) {
-    const [cache = EMPTY_USER_CACHE, queue = { ops: [], failedOps: [] }] = await Promise.all([
-      readValue(storage, getUserCacheKey(userId), userCacheSchema).catch(handleStorageError),
-      readOpQueue(storage, userId).catch(handleStorageError),
+    const [cache = EMPTY_USER_CACHE, queue] = await Promise.all([
+      readValue(storage, getUserCacheKey(userId), userCacheSchema).catch(reportError),
+      readOpQueue(storage, userId).catch(reportError),
     ]);
     if (isStopped) return;
-    dispatch(
-      sessionStarted({ ...cache, ...queue, userId, deviceId, queueId: generateId(services) }),
-    );
+    const queueId = generateId(services);
+    dispatch(sessionStarted({ ...cache, ...(queue ?? EMPTY_QUEUE), userId, deviceId, queueId }));
+    if (!queue) dispatch(storageFailed('readOpQueue'));
   }
 
   // On a stalled connection Auth reports its user only after a long timeout; this does not wait.
@@ -55,12 +55,12 @@ export const startSession = (): AppThunk<() => void> => (dispatch, getState, ser
     await writeValues(storage, { [DEVICE_KEY]: { deviceId, lastUserId: userId } });
   }
 
-  mutex.runExclusive(restoreLastUser).catch(handleStorageError);
+  mutex.runExclusive(restoreLastUser).catch(reportError);
   const unsubscribeFunctions = [
     services.network.subscribeToNetwork(isAvailable => dispatch(networkChanged(isAvailable))),
     services.appLifecycle.subscribeToForeground(() => dispatch(reconnectRequested())),
     onAuthStateChanged(services.firebase.auth, user => {
-      mutex.runExclusive(() => switchUser(user?.uid ?? null)).catch(handleStorageError);
+      mutex.runExclusive(() => switchUser(user?.uid ?? null)).catch(reportError);
     }),
   ];
 

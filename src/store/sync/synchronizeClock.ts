@@ -1,28 +1,15 @@
 import { getServerTimeContract } from '../../../domain/callables/auctionContracts';
+import { measureClockOffset } from '../../../domain/clockOffset';
 import { handleRequestError, invokeCallable } from '../api/requests';
 import { getBackoffMs } from '../backoff';
 import { clockOffsetMeasured } from '../slices/connectionSlice';
 import type { SyncContext, SyncTask } from './syncContext';
 
-const SAMPLE_COUNT = 3;
 const INITIAL_RETRY_MS = 2000;
 const MAX_RETRY_MS = 60_000;
 
-/** Uses the fastest of a few round trips, whose midpoint is closest to the server's reading. */
-async function measureClockOffset(context: SyncContext): Promise<number> {
-  const { clock } = context.services;
-  let fastest = { roundTripMs: Infinity, offsetMs: 0 };
-  for (let sampleIndex = 0; sampleIndex < SAMPLE_COUNT; sampleIndex += 1) {
-    const sentAt = clock.getDeviceTime();
-    const { serverTime } = await context.waitForPromise(
-      invokeCallable(context, getServerTimeContract, null),
-    );
-    const roundTripMs = clock.getDeviceTime() - sentAt;
-    if (roundTripMs < fastest.roundTripMs) {
-      fastest = { roundTripMs, offsetMs: Math.round(serverTime - sentAt - roundTripMs / 2) };
-    }
-  }
-  return fastest.offsetMs;
+async function fetchServerTime(context: SyncContext): Promise<number> {
+  return (await invokeCallable(context, getServerTimeContract, null)).serverTime;
 }
 
 /** Measures the clock offset at sign-in, on reconnecting and on returning to the foreground. */
@@ -32,9 +19,11 @@ export const synchronizeClock: SyncTask = async context => {
   for (;;) {
     await waitUntil(state => state.connection.isNetworkAvailable);
     const { wakeCount } = getState().connection;
-    const [result] = await context.waitForPromise(
-      Promise.allSettled([measureClockOffset(context)]),
+    const measurement = measureClockOffset(
+      () => context.services.clock.getDeviceTime(),
+      () => fetchServerTime(context),
     );
+    const [result] = await context.waitForPromise(Promise.allSettled([measurement]));
 
     let retryMs: number | undefined;
     if (result.status === 'fulfilled') {
