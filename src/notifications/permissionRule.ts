@@ -1,0 +1,15 @@
+import type { Membership } from '../store/storage/storedSchemas';
+
+function getNotifyingAuctionIds(memberships: Membership[]): string[] {
+  return memberships
+    .filter(
+      ({ auction, participant }) => participant.role !== 'host' || auction.status === 'scheduled',
+    )
+    .map(({ auction }) => auction.id);
+}
+
+/** The permission is requested when its purpose is plain: after joining or scheduling an auction. */
+export function hasJoinedOrScheduled(previous: Membership[], current: Membership[]): boolean {
+  const previousIds = new Set(getNotifyingAuctionIds(previous));
+  return getNotifyingAuctionIds(current).some(auctionId => !previousIds.has(auctionId));
+}
