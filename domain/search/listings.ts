@@ -1,0 +1,46 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { isRunning } from '../auctionState';
+import type { Auction } from '../schemas/auction';
+import { listingSchema, type Listing } from '../schemas/listing';
+import { findMatch, getIndexTokens } from './searchText';
+
+export const UPCOMING_DAY_COUNT = 30;
+/** A scheduled auction never starts itself, so it stays in Search this long for a late host. */
+const MAX_OVERDUE_MS = 6 * millisecondsInHour;
+
+export interface SortKeyRange {
+  min: number;
+  max: number;
+}
+
+function getSortKey(auction: Auction): number | null {
+  if (isRunning(auction) && auction.startedAt !== null) return -auction.startedAt;
+  return auction.status === 'scheduled' ? auction.scheduledAt : null;
+}
+
+/** Null unless the auction is listed, and running or scheduled. */
+export function buildListing(auction: Auction): Listing | null {
+  const sortKey = getSortKey(auction);
+  if (auction.visibility !== 'listed' || auction.isDeleting || sortKey === null) return null;
+  return listingSchema.parse({ ...auction, sortKey });
+}
+
+/** The inclusive ranges of `sortKey` that Search shows: running auctions, then upcoming ones. */
+export function getSearchRanges(now: number): SortKeyRange[] {
+  return [
+    { min: Number.MIN_SAFE_INTEGER, max: -1 },
+    { min: now - MAX_OVERDUE_MS, max: now + UPCOMING_DAY_COUNT * millisecondsInDay },
+  ];
+}
+
+function getSearchableTexts({ name, sport }: Listing): string[] {
+  return [name, sport];
+}
+
+export function getListingTokens(listing: Listing): string[] {
+  return getIndexTokens(getSearchableTexts(listing));
+}
+
+export function matchesQuery(listing: Listing, query: string): boolean {
+  return getSearchableTexts(listing).some(text => findMatch(text, query) !== null);
+}

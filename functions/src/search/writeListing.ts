@@ -1,0 +1,17 @@
+import { isEqual } from 'es-toolkit';
+import type { Auction } from '../../../domain/schemas/auction';
+import { buildListing, getListingTokens } from '../../../domain/search/listings';
+import { firestore, type DocumentWriter } from '../database';
+
+export function getListingReference(auctionId: string) {
+  return firestore.collection('listings').doc(auctionId);
+}
+
+/** Creates, replaces or deletes the auction's listing, if it differs from that of `before`. */
+export function writeListing(writer: DocumentWriter, before: Auction | null, after: Auction): void {
+  const listing = buildListing(after);
+  if (isEqual(listing, before && buildListing(before))) return;
+  const reference = getListingReference(after.id);
+  if (listing) writer.set(reference, { ...listing, tokens: getListingTokens(listing) });
+  else writer.delete(reference);
+}
