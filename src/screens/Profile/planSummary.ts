@@ -1,0 +1,23 @@
+import { getActivePlan, PLAN_FEATURES } from '../../../domain/plans';
+import type { Plan, User } from '../../../domain/schemas/user';
+import { formatDay } from '../../components/Text/dateFormat';
+
+export function describePlanFeatures(plan: Plan): string {
+  if (plan === 'none') return 'Join, bid and watch as often as you like';
+  const { teamLimit, canCast } = PLAN_FEATURES[plan];
+  const teams = teamLimit === Infinity ? 'Unlimited teams' : `Up to ${teamLimit} teams`;
+  return canCast ? `${teams} · Big-screen view` : teams;
+}
+
+/** The store decides whether a plan renews, so this names only the end of the paid period. */
+export function describePlanExpiry(
+  user: Pick<User, 'plan' | 'planExpiresAt'>,
+  now: number,
+): string {
+  if (user.plan === 'none') return 'Hosting needs a plan';
+  if (user.planExpiresAt === null) return 'No end date';
+  const expiryDay = formatDay(user.planExpiresAt, now);
+  return getActivePlan(user, now) === 'none'
+    ? `${PLAN_FEATURES[user.plan].name} ended on ${expiryDay}`
+    : `Paid until ${expiryDay}`;
+}
