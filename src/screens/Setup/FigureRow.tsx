@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/Text/AppText';
+
+interface FigureRowProps {
+  artwork?: ReactNode;
+  figures: { label: string; value: string }[];
+}
+
+export function FigureRow({ artwork, figures }: FigureRowProps) {
+  return (
+    <View className="flex-row items-center gap-4">
+      {artwork}
+      <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
+        {figures.map(({ label, value }) => (
+          <View key={label} accessible aria-label={`${label}: ${value}`} className="grow">
+            <AppText variant="label" tone="textSubtle">
+              {label}
+            </AppText>
+            <AppText variant="displayMedium" tone="highlight">
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

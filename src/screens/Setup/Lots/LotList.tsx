@@ -1,0 +1,78 @@
+import { clamp } from 'es-toolkit';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { Pressable } from 'react-native';
+import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+import type { Auction } from '../../../../domain/schemas/auction';
+import type { Lot } from '../../../../domain/schemas/lot';
+import { LotRow } from '../../../components/Auction/LotRow';
+import { CardRow } from '../../../components/Layout/CardRow';
+import { useAuctionSelector } from '../../../store/hooks';
+import { selectTeamsById } from '../../../store/selectors/auctionSelectors';
+import { colors } from '../../../theme/tokens';
+import { describeLot } from './describeLot';
+
+/** In screen heights. Each mounted row has animated values, so the default of 21 is costly. */
+const RENDER_WINDOW_SIZE = 5;
+
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+/** A screen reader cannot drag, so it gets actions that move the lot by one row. */
+function DragHandle({ lot, onMoveBy }: { lot: Lot; onMoveBy(offset: number): void }) {
+  const startDrag = useReorderableDrag();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Reorder ${lot.label}`}
+      accessibilityActions={MOVE_ACTIONS}
+      onAccessibilityAction={event => onMoveBy(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+      onPressIn={startDrag}
+      className="-ml-2 -mr-4 h-14 w-11 items-center justify-center active:opacity-70"
+    >
+      <GripVertical size={18} color={colors.textPlaceholder} />
+    </Pressable>
+  );
+}
+
+interface LotListProps {
+  auction: Auction;
+  lots: Lot[];
+  isReorderable: boolean;
+  onMove(fromIndex: number, toIndex: number): void;
+  onSelect(lot: Lot): void;
+}
+
+export function LotList({ auction, lots, isReorderable, onMove, onSelect }: LotListProps) {
+  const teamsById = useAuctionSelector(selectTeamsById, auction.id);
+  const lastIndex = lots.length - 1;
+  return (
+    <ReorderableList
+      data={lots}
+      keyExtractor={lot => lot.id}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onReorder={({ from, to }) => onMove(from, to)}
+      renderItem={({ item: lot, index }) => (
+        <CardRow isFirst={index === 0} isLast={index === lastIndex}>
+          <LotRow
+            lot={lot}
+            unit={auction.unit}
+            subtitle={describeLot(lot, teamsById)}
+            trailing={
+              isReorderable && (
+                <DragHandle
+                  lot={lot}
+                  onMoveBy={offset => onMove(index, clamp(index + offset, 0, lastIndex))}
+                />
+              )
+            }
+            onPress={() => onSelect(lot)}
+          />
+        </CardRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { getRemainingBudget } from '../../../../domain/bidding';
+import type { Auction } from '../../../../domain/schemas/auction';
+import type { Team } from '../../../../domain/schemas/team';
+import { TeamShield } from '../../../components/Artwork/TeamShield';
+import { ListRow } from '../../../components/Layout/ListRow';
+import { AppText } from '../../../components/Text/AppText';
+
+export function describeOwner({ hostId }: Auction, team: Team): string {
+  if (team.ownerUserId === null) return 'No owner yet';
+  if (team.ownerUserId === hostId) return 'Owned by you';
+  return team.ownerName === team.name ? 'Joined with the code' : `Owned by ${team.ownerName}`;
+}
+
+export function TeamRow({
+  auction,
+  team,
+  onPress,
+}: {
+  auction: Auction;
+  team: Team;
+  onPress(): void;
+}) {
+  return (
+    <ListRow
+      title={team.name}
+      subtitle={describeOwner(auction, team)}
+      leading={<TeamShield team={team} size={40} />}
+      trailing={
+        <View className="items-end">
+          <AppText variant="displaySmall">
+            {formatAuctionAmount(getRemainingBudget(team), auction.unit)}
+          </AppText>
+          <AppText variant="footnote" tone="textSubtle">
+            {team.squadCount} of {team.maxSquad}
+          </AppText>
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
