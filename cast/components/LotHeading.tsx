@@ -1,0 +1,33 @@
+import { formatAuctionAmount } from '../../domain/amountFormat';
+import { getLotCount } from '../../domain/auctionState';
+import type { CastAuction, CastLot } from '../../domain/schemas/castView';
+import { useNumberDraw } from '../hooks/useNumberDraw';
+import { formatLotTitle } from '../lotPresentation';
+import { LotAvatar } from './Artwork';
+import { FittedText } from './FittedText';
+
+export function LotHeading({ view, lot }: { view: CastAuction; lot: CastLot }) {
+  const isDrawn = view.format === 'number' && lot.status === 'open';
+  const randomNumber = useNumberDraw(isDrawn, getLotCount(view));
+  const isDrawing = randomNumber !== null;
+  return (
+    <div class="lot-heading">
+      <LotAvatar lot={isDrawing ? { label: String(randomNumber), imageId: null } : lot} />
+      <div class="lot-heading-text">
+        <FittedText
+          className="lot-name display-text"
+          text={isDrawing ? 'Drawing…' : formatLotTitle(lot.label, view.format)}
+        />
+        <p class="lot-details">
+          {lot.role !== null && (
+            <span class="badge single-line" dir="auto">
+              {lot.role}
+            </span>
+          )}
+          <span>{`Base ${formatAuctionAmount(lot.basePrice, view.unit)}`}</span>
+          {lot.round > 1 && <span>{`Round ${lot.round}`}</span>}
+        </p>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,35 @@
+import { formatAuctionAmount } from '../../domain/amountFormat';
+import type { CastSale, StartedCastView } from '../../domain/schemas/castView';
+import { formatLotTitle } from '../lotPresentation';
+import { TeamShield } from './Artwork';
+
+interface SalesStripProps {
+  title: string;
+  emptyMessage: string;
+  view: StartedCastView;
+  /** Null while they load. Sales that do not fit on the line are left out. */
+  sales: CastSale[] | null;
+}
+
+export function SalesStrip({ title, emptyMessage, view, sales }: SalesStripProps) {
+  return (
+    <section class="sales-strip" aria-label={title}>
+      <h2 class="label">{title}</h2>
+      {sales?.length === 0 && <p>{emptyMessage}</p>}
+      <ul>
+        {sales?.map(sale => {
+          const team = view.teams[sale.soldToTeamId];
+          return (
+            <li key={sale.id}>
+              {team && <TeamShield team={team} />}
+              <span class="single-line" dir="auto">
+                {formatLotTitle(sale.label, view.format)}
+              </span>
+              <span class="amount">{formatAuctionAmount(sale.soldPrice, view.unit)}</span>
+            </li>
+          );
+        })}
+      </ul>
+    </section>
+  );
+}
