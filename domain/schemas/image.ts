@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './primitives';
 
+export const MAX_IMAGE_COUNT = 1000;
 /** Fits a photo that stays a PNG when it is downscaled; a JPEG needs about a tenth of it. */
 export const MAX_IMAGE_BYTES = 450 * 1024;
-const MAX_IMAGE_BASE64_LENGTH = (MAX_IMAGE_BYTES / 3) * 4;
+export const MAX_IMAGE_BASE64_LENGTH = (MAX_IMAGE_BYTES / 3) * 4;
 
 export const imageContentSchema = z.object({
   contentType: z.enum(['image/jpeg', 'image/png']),

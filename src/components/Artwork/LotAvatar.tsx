@@ -1,4 +1,5 @@
 import type { Lot } from '../../../domain/schemas/lot';
+import { StoredImage } from '../Images/StoredImage';
 import { Initials } from './Initials';
 import { VioletTile } from './VioletTile';
 
@@ -8,9 +9,17 @@ interface LotAvatarProps {
 }
 
 export function LotAvatar({ lot, size = 40 }: LotAvatarProps) {
+  const { auctionId, imageId } = lot;
   return (
     <VioletTile size={size}>
       <Initials name={lot.label} size={size} tone="text" />
+      {auctionId && imageId ? (
+        <StoredImage
+          auctionId={auctionId}
+          imageId={imageId}
+          style={{ width: size, height: size }}
+        />
+      ) : null}
     </VioletTile>
   );
 }

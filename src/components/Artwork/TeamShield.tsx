@@ -3,7 +3,11 @@ import Svg, { Path } from 'react-native-svg';
 import { SHIELD_OUTLINE_PATH, SHIELD_SHADE_PATH, SHIELD_VIEW_BOX } from '../../../domain/palette';
 import type { Team } from '../../../domain/schemas/team';
 import { colors, getTeamColor } from '../../theme/tokens';
+import { StoredImage } from '../Images/StoredImage';
 import { Initials } from './Initials';
+
+/** A round logo of this size leaves the team's colour visible on every side. */
+const LOGO_SCALE = 0.7;
 
 interface TeamShieldProps {
   team: Pick<Team, 'name' | 'colorIndex'> & Partial<Pick<Team, 'auctionId' | 'imageId'>>;
@@ -11,6 +15,8 @@ interface TeamShieldProps {
 }
 
 export function TeamShield({ team, size = 36 }: TeamShieldProps) {
+  const { auctionId, imageId } = team;
+  const logoSize = size * LOGO_SCALE;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox={SHIELD_VIEW_BOX}>
@@ -22,6 +28,13 @@ export function TeamShield({ team, size = 36 }: TeamShieldProps) {
         style={{ paddingBottom: size * 0.06 }}
       >
         <Initials name={team.name} size={size * 0.92} tone="background" />
+        {auctionId && imageId ? (
+          <StoredImage
+            auctionId={auctionId}
+            imageId={imageId}
+            style={{ width: logoSize, height: logoSize, borderRadius: logoSize / 2 }}
+          />
+        ) : null}
       </View>
     </View>
   );

@@ -1,0 +1,89 @@
+import { maxBy } from 'es-toolkit';
+import Papa from 'papaparse';
+import { isTrueForMost } from './cellPatterns';
+import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './headerDetection';
+import { classifyTitle } from './headerTitles';
+import { hasListMarker } from './listMarkers';
+import {
+  getFilledCells,
+  MAX_COLUMN_COUNT,
+  MAX_SOURCE_ROW_COUNT,
+  normalizeCell,
+  type SourceRow,
+} from './sourceRows';
+
+const TABLE_DELIMITERS = ['\t', ';', '|', ','];
+/** These separate columns only under a header. Without one, the text is a typed list. */
+const DASH_DELIMITERS = [' - ', ' – '];
+const SAMPLE_LENGTH = 50_000;
+/** A comma as a program writes it: not before a space, and not inside a grouped number. */
+const CSV_COMMA_PATTERN = /\D,(?! )|,[^\d ]/;
+
+/** A stray quote would swallow the lines after it, so each line is parsed on its own. */
+function parseLinesSeparately(text: string, delimiter: string): string[][] {
+  return text.split('\n').map(line => {
+    const { data, errors } = Papa.parse<string[]>(line, { delimiter });
+    return errors.length > 0 ? line.split(delimiter) : (data[0] ?? []);
+  });
+}
+
+/** Splits `text`, whose lines end in "\n". Stops once it has more than `maxRowCount` rows. */
+export function parseDelimitedText(
+  text: string,
+  delimiter: string,
+  maxRowCount = MAX_SOURCE_ROW_COUNT,
+): SourceRow[] {
+  // Papa Parse takes a quote after a space for a literal one.
+  const csvText = text.replaceAll(`${delimiter} "`, `${delimiter}"`);
+  const rows: SourceRow[] = [];
+  let lineNumber = 1;
+  let cursor = 0;
+  Papa.parse<string[]>(csvText, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }, parser) {
+      const rowText = csvText.slice(cursor, meta.cursor);
+      const records = errors.length > 0 ? parseLinesSeparately(rowText, delimiter) : [data];
+      records.forEach((record, lineOffset) => {
+        const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
+        if (cells.some(Boolean)) rows.push({ lineNumber: lineNumber + lineOffset, cells });
+      });
+      lineNumber += rowText.split('\n').length - 1;
+      cursor = meta.cursor;
+      if (rows.length > maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}
+
+/** The number of known titles in the header, plus one; 0 if `rows` is no table under a header. */
+function scoreTable(rows: SourceRow[]): number {
+  const headerIndex = findHeaderIndex(rows);
+  const header = rows[headerIndex];
+  if (!header || header.cells.length < 2) return 0;
+  const dataRows = rows.slice(headerIndex + 1);
+  if (dataRows.length > 0 && dataRows.every(row => row.cells.length < 2)) return 0;
+  return 1 + getFilledCells(header).filter(classifyTitle).length;
+}
+
+/** The delimiter of a table; null for a list that someone typed. */
+export function detectDelimiter(text: string): string | null {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const parseSample = (delimiter: string) =>
+    parseDelimitedText(sample, delimiter, HEADER_SEARCH_ROW_COUNT);
+  const candidates = [...TABLE_DELIMITERS, ...DASH_DELIMITERS].map(delimiter => ({
+    delimiter,
+    score: scoreTable(parseSample(delimiter)),
+  }));
+  const bestCandidate = maxBy(candidates, candidate => candidate.score);
+  if (bestCandidate?.score) return bestCandidate.delimiter;
+
+  const lines = sample.split('\n').map(normalizeCell).filter(Boolean);
+  if (isTrueForMost(lines, hasListMarker)) return null;
+  const isCsv = isTrueForMost(lines, line => CSV_COMMA_PATTERN.test(line));
+  return (
+    TABLE_DELIMITERS.filter(delimiter => delimiter !== ',' || isCsv).find(delimiter =>
+      isTrueForMost(parseSample(delimiter), row => row.cells.length > 1),
+    ) ?? null
+  );
+}

@@ -1,0 +1,132 @@
+import { compact } from 'es-toolkit';
+import { hasScaleWord, parseAmount, type ParsedAmount } from '../amountParsing';
+import { MAX_NAME_LENGTH } from '../limits';
+import type { LotDetails } from '../schemas/lot';
+import { hasLetter, isContactDetail, isPhoneNumber } from './cellPatterns';
+import type { ColumnMapping } from './columnDetection';
+import { removeListMarker } from './listMarkers';
+import { getColumnValues, getFilledCells, type SourceRow } from './sourceRows';
+import type { ImportTable } from './table';
+
+/** What a decoder puts in place of bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+const MIN_PHONE_NUMBER_LENGTH = 10;
+const MIN_SCALED_PRICE_SHARE = 0.6;
+const MAX_PLAUSIBLE_PRICE_RATIO = 100;
+
+export interface PreviewLot extends Omit<LotDetails, 'basePrice'> {
+  lineNumber: number;
+  /** Null where the default base price applies. */
+  basePrice: number | null;
+}
+
+export interface ImportProblem {
+  lineNumber: number;
+  /** The name, or other text by which the host recognises the row. */
+  excerpt: string;
+  message: string;
+}
+
+export interface ImportPreview {
+  lots: PreviewLot[];
+  problems: ImportProblem[];
+}
+
+function readMappedCells({ cells }: SourceRow, mapping: ColumnMapping) {
+  const readCell = (index: number | null) => (index === null ? '' : (cells[index] ?? ''));
+  const name = compact([mapping.nameColumn, mapping.surnameColumn].map(readCell)).join(' ');
+  const role = readCell(mapping.roleColumn);
+  return {
+    label: removeListMarker(name).normalize(),
+    role: /^([-–—?]*|n\/?a|none|null)$/i.test(role) ? null : role.normalize(),
+    priceText: readCell(mapping.priceColumn),
+  };
+}
+
+function findTextProblem({ label, role, priceText }: ReturnType<typeof readMappedCells>) {
+  if ([label, role, priceText].some(text => text?.includes(REPLACEMENT_CHARACTER))) {
+    return 'Some letters are unreadable because the file is not UTF-8. Save it as "CSV UTF-8" or as .xlsx';
+  }
+  if (!label) return 'The name is missing';
+  if (isContactDetail(label) || !hasLetter(label)) return 'This is not a name';
+  if (label.length > MAX_NAME_LENGTH)
+    return `The name is over the limit of ${MAX_NAME_LENGTH} characters`;
+  if (role && role.length > MAX_NAME_LENGTH)
+    return `The role is over the limit of ${MAX_NAME_LENGTH} characters`;
+  if (role && isContactDetail(role)) return 'The role holds contact details';
+  return undefined;
+}
+
+function findMissingColumnProblem(row: SourceRow, table: ImportTable, mapping: ColumnMapping) {
+  const mappedColumns = [
+    mapping.nameColumn,
+    mapping.surnameColumn,
+    mapping.roleColumn,
+    mapping.priceColumn,
+  ];
+  const index = row.missingColumns?.find(column => mappedColumns.includes(column));
+  return index === undefined
+    ? undefined
+    : `The header above this row has no "${table.titles[index]}" column`;
+}
+
+/** Among "2 Cr" and "50 L", a bare "75" has probably lost its unit. 0 where prices have no units. */
+function getMinPlausiblePrice({ rows }: ImportTable, { priceColumn }: ColumnMapping): number {
+  const priceTexts = priceColumn === null ? [] : getColumnValues(rows, priceColumn);
+  const scaledAmounts = priceTexts.filter(hasScaleWord).flatMap(text => {
+    const parsed = parseAmount(text);
+    return parsed.ok ? parsed.amount : [];
+  });
+  if (scaledAmounts.length <= priceTexts.length * MIN_SCALED_PRICE_SHARE) return 0;
+  return Math.min(...scaledAmounts) / MAX_PLAUSIBLE_PRICE_RATIO;
+}
+
+function parsePrice(text: string, multiplier: number, minPlausiblePrice: number): ParsedAmount {
+  if (text.length >= MIN_PHONE_NUMBER_LENGTH && isPhoneNumber(text)) {
+    return { ok: false, message: 'The base price looks like a phone number' };
+  }
+  const parsed = parseAmount(text, multiplier);
+  if (parsed.ok && /^[1-9][\d.]*$/.test(text) && parsed.amount < minPlausiblePrice) {
+    return { ok: false, message: `"${text}" has no unit, unlike the other prices. Add its unit` };
+  }
+  if (!parsed.ok && multiplier === 1 && /^[$€£₹]?\d*\.\d{1,2}$/.test(text)) {
+    return { ok: false, message: `${parsed.message}. Choose the unit of the prices` };
+  }
+  return parsed;
+}
+
+/** Turns each row into a lot or a problem. Only the mapped columns reach a lot. */
+export function buildPreview(table: ImportTable, mapping: ColumnMapping): ImportPreview {
+  const minPlausiblePrice = getMinPlausiblePrice(table, mapping);
+  const preview: ImportPreview = { lots: [], problems: [] };
+  for (const row of table.rows) {
+    const { lineNumber } = row;
+    const mappedCells = readMappedCells(row, mapping);
+    const { label, role, priceText } = mappedCells;
+    const addProblem = (message: string) =>
+      preview.problems.push({
+        lineNumber,
+        excerpt: label || getFilledCells(row).join(', '),
+        message,
+      });
+
+    const message =
+      row.problem ?? findMissingColumnProblem(row, table, mapping) ?? findTextProblem(mappedCells);
+    const price = priceText
+      ? parsePrice(priceText, mapping.priceMultiplier, minPlausiblePrice)
+      : null;
+    if (message) addProblem(message);
+    else if (price && !price.ok) addProblem(price.message);
+    else preview.lots.push({ lineNumber, label, role, basePrice: price?.amount ?? null });
+  }
+  return preview;
+}
+
+/** The fields of `lots` that are stored. */
+export function getLotDetails(lots: PreviewLot[], defaultBasePrice: number): LotDetails[] {
+  return lots.map(({ label, role, basePrice }) => ({
+    label,
+    role,
+    basePrice: basePrice ?? defaultBasePrice,
+  }));
+}

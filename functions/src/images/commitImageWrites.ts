@@ -1,0 +1,19 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
+import { createAuctionState } from '../../../domain/auctionState';
+import type { Auction } from '../../../domain/schemas/auction';
+import { runAuctionCommit } from '../auctions/runAuctionCommit';
+
+/**
+ * Commits image writes as a revision of the auction. They therefore conflict with a concurrent
+ * deletion of the auction or of the image's owner, and cannot outlive either.
+ */
+export function commitImageWrites(
+  auctionId: string,
+  addWrites: (auction: Auction, batch: WriteBatch) => Promise<void>,
+): Promise<void> {
+  return runAuctionCommit(auctionId, async ({ auction }, batch) => {
+    await addWrites(auction, batch);
+    const state = createAuctionState(auction);
+    return { before: state, after: state };
+  });
+}
