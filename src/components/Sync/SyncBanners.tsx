@@ -1,29 +1,29 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { formatCount } from '../../../domain/wording';
-import { useAuctionSelector } from '../../store/hooks';
+import { View } from 'react-native';
+import { useAppSelector, useAuctionSelector } from '../../store/hooks';
 import { selectIsHost } from '../../store/selectors/auctionSelectors';
 import { selectIsDisconnected } from '../../store/selectors/connectionSelectors';
-import { selectUnsentOpCount } from '../../store/selectors/opQueueSelectors';
-import { Banner } from '../Feedback/Banner';
-
-function getOfflineMessage(isHost: boolean, unsentOpCount: number): string {
-  if (!isHost) return 'Showing the last update.';
-  const changes = unsentOpCount > 0 ? formatCount(unsentOpCount, 'change') : 'your changes';
-  return `Keep going: ${changes} will sync.`;
-}
+import { selectStorageFailure, selectUnsentOpCount } from '../../store/selectors/opQueueSelectors';
+import { selectRejectionGroups } from '../../store/selectors/rejectionSelectors';
+import { RejectionsBanner } from './RejectionsBanner';
+import { OfflineBanner, StorageFailureBanner, SyncingBanner } from './StatusBanners';
+import { useIsSyncing } from './useIsSyncing';
 
 /** The connection and sync state of an auction. Renders nothing while all is well. */
 export function SyncBanners({ auctionId }: { auctionId: string }) {
-  const isDisconnected = useAuctionSelector(selectIsDisconnected, auctionId);
   const isHost = useAuctionSelector(selectIsHost, auctionId);
+  const isDisconnected = useAuctionSelector(selectIsDisconnected, auctionId);
   const unsentOpCount = useAuctionSelector(selectUnsentOpCount, auctionId);
-  if (!isDisconnected) return null;
+  const isSyncing = useIsSyncing(auctionId);
+  const storageFailure = useAppSelector(state => (isHost ? selectStorageFailure(state) : null));
+  const groups = useAuctionSelector(selectRejectionGroups, auctionId);
+
+  if (!isDisconnected && !isSyncing && !storageFailure && groups.length === 0) return null;
   return (
-    <Banner
-      icon={WifiOff}
-      tone="highlight"
-      title="You're offline."
-      message={getOfflineMessage(isHost, unsentOpCount)}
-    />
+    <View className="gap-2">
+      {isDisconnected && <OfflineBanner isHost={isHost} unsentOpCount={unsentOpCount} />}
+      {isSyncing && <SyncingBanner auctionId={auctionId} />}
+      {storageFailure && <StorageFailureBanner failure={storageFailure} />}
+      {groups.length > 0 && <RejectionsBanner groups={groups} />}
+    </View>
   );
 }
