@@ -1,0 +1,132 @@
+import { advanceTimers, openInMemoryRoom } from '../support/inMemory/InMemoryRoom';
+import { range } from 'es-toolkit';
+import { enqueueOp, enqueueOps } from '../../src/store/actions/enqueueOps';
+import { openNextLot } from '../../src/store/actions/liveActions';
+import { createDeniedError } from '../../src/store/listeners/subscribeWithRetry';
+import { selectAuction } from '../../src/store/selectors/auctionSelectors';
+import { selectIsDisconnected, selectIsFresh } from '../../src/store/selectors/connectionSelectors';
+
+describe('replay', () => {
+  test('starts without a delay when the network returns', async () => {
+    const { host } = await openInMemoryRoom();
+    await host.setConnected(false);
+    await host.runAction(openNextLot);
+
+    await host.setConnected(true);
+
+    expect(host.link.requests).toHaveLength(1);
+  });
+
+  test('starts without a delay when the app comes to the foreground', async () => {
+    const { host } = await openInMemoryRoom();
+    await host.runAction(openNextLot);
+    host.link.deliverRequest('requestLost');
+    await advanceTimers(0);
+
+    host.services.appLifecycle.setForeground(true);
+    await advanceTimers(0);
+
+    expect(host.link.requests).toHaveLength(1);
+  });
+
+  test('is retried within 2 s however many requests have failed', async () => {
+    const { host } = await openInMemoryRoom();
+    await host.runAction(openNextLot);
+
+    for (let failureCount = 0; failureCount < 10; failureCount += 1) {
+      host.link.deliverRequest('requestLost');
+      await advanceTimers(2000);
+    }
+
+    expect(host.store.getState().opQueue.ops).toMatchObject([{ attempts: 10 }]);
+  });
+
+  test('sends a long queue in batches of 250', async () => {
+    const { room, server, host } = await openInMemoryRoom();
+    const handleRequest = jest.spyOn(server, 'handleRequest');
+    const requests = range(600).map(budget => ({
+      type: 'updateTeam',
+      teamId: 'team-1',
+      changes: { budget },
+    }));
+
+    await host.runAction(enqueueOps, requests);
+    await room.flushNetwork();
+
+    expect(handleRequest.mock.calls.map(([, batch]) => batch.ops.length)).toEqual([250, 250, 100]);
+  });
+});
+
+describe('the connection state', () => {
+  test('is disconnected within 10 s of an unanswered request', async () => {
+    const { host } = await openInMemoryRoom();
+    await host.runAction(openNextLot);
+
+    await advanceTimers(9999);
+
+    expect(host.selectValue(selectIsDisconnected)).toBe(true);
+  });
+
+  test('is not fresh after the network returns until a snapshot arrives', async () => {
+    const { room } = await openInMemoryRoom();
+    const bidder = await room.addDevice('bidder');
+    await bidder.setConnected(false);
+
+    await bidder.setConnected(true);
+
+    expect(bidder.selectValue(selectIsFresh)).toBe(false);
+  });
+});
+
+describe('a listener', () => {
+  test('that fails again waits twice as long before the next attempt', async () => {
+    const { host } = await openInMemoryRoom();
+    const subscribeToAuction = jest.spyOn(host.link, 'subscribeToAuction');
+    host.link.observer.onError(new Error('code=internal'));
+    await advanceTimers(1000);
+    host.link.observer.onError(new Error('code=internal'));
+
+    await advanceTimers(1999);
+    const earlyAttemptCount = subscribeToAuction.mock.calls.length;
+    await advanceTimers(1);
+
+    expect([earlyAttemptCount, subscribeToAuction.mock.calls.length]).toEqual([1, 2]);
+  });
+
+  test('that is denied releases the ops that the server had acknowledged', async () => {
+    const { host } = await openInMemoryRoom();
+    await host.runAction(enqueueOp, { type: 'cancel' });
+    host.link.deliverRequest();
+    await advanceTimers(0);
+
+    host.link.observer.onError(createDeniedError('auctionId=auction-1 is deleted'));
+
+    expect(host.store.getState().opQueue.ops).toEqual([]);
+  });
+});
+
+describe('a bid whose trigger failed', () => {
+  test("is decided at the request of the host's device", async () => {
+    const { room, server } = await openInMemoryRoom({ openLotId: 'lot-1' });
+    server.isTriggerFailing = true;
+
+    server.receiveBid({ id: 'bid-1' });
+    await room.advanceTime(3500);
+
+    expect(server.state.bids['bid-1'].state).toBe('accepted');
+  });
+
+  test('stops leading on other devices while it stays undecided', async () => {
+    const { room, server, host } = await openInMemoryRoom({ openLotId: 'lot-1' });
+    const spectator = await room.addDevice('spectator');
+    await host.setConnected(false);
+    server.isTriggerFailing = true;
+    server.receiveBid({ amount: 100 });
+    await room.flushNetwork();
+    const predictedAmount = spectator.selectValue(selectAuction).topBid.amount;
+
+    await room.advanceTime(3500);
+
+    expect([predictedAmount, spectator.selectValue(selectAuction).topBid]).toEqual([100, null]);
+  });
+});
