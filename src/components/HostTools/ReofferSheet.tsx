@@ -14,16 +14,12 @@ import { selectLots } from '../../store/selectors/auctionSelectors';
 import { ActionButton } from '../Button/ActionButton';
 import { enqueueToast } from '../Feedback/toasts';
 import { AmountField } from '../Input/AmountField';
+import { allowEmptyText } from '../Input/fieldSchemas';
 import { OptionRow } from '../Input/OptionRow';
 import { Sheet } from '../Sheet/Sheet';
 import { LotChecklistSheet } from './LotChecklistSheet';
 
-const reofferFormSchema = z.object({
-  maxBasePrice: z
-    .string()
-    .transform(text => text.trim() || null)
-    .pipe(amountTextSchema.nullable()),
-});
+const reofferFormSchema = z.object({ maxBasePrice: allowEmptyText(amountTextSchema) });
 
 interface ReofferSheetProps {
   auction: Auction;

@@ -8,7 +8,7 @@ interface SearchableSheetListProps<Item> {
   noun: string;
   items: Item[];
   searchItems(items: Item[], query: string): Item[];
-  renderRow(item: Item): ReactElement;
+  renderRow(item: Item, clearQuery: () => void): ReactElement;
 }
 
 /** A search field above a long list, for a full-height Sheet. */
@@ -26,7 +26,7 @@ export function SearchableSheetList<Item extends { id: string }>({
       <SheetList
         data={matchingItems}
         keyExtractor={item => item.id}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item }) => renderRow(item, () => setQuery(''))}
         ListEmptyComponent={
           <AppText tone="textSubtle" className="py-6 text-center">
             No {noun} matches "{query.trim()}".
