@@ -1,0 +1,48 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Table from 'lucide-react-native/icons/table';
+import { View } from 'react-native';
+import type { Report } from '../../../domain/report/buildReport';
+import { buildFileStem } from '../../../domain/report/fileStem';
+import { buildResultsCsvFile } from '../../../domain/report/resultsCsv';
+import type { Auction } from '../../../domain/schemas/auction';
+import { ActionButton } from '../../components/Button/ActionButton';
+import { ScreenFooter } from '../../components/Layout/Screen';
+import { useServerClock } from '../../hooks/useServerClock';
+import { useServices } from '../../services/ServicesContext';
+import { buildReportHtml } from './pdf/reportHtml';
+import { useExport } from './useExport';
+
+export function ExportButtons({ auction, report }: { auction: Auction; report: Report }) {
+  const { pdf, share } = useServices();
+  const getServerNow = useServerClock();
+  const csvExport = useExport('CSV', () =>
+    share.shareTextFile(buildResultsCsvFile(auction.name, report)),
+  );
+  const pdfExport = useExport('PDF', async () => {
+    const html = buildReportHtml(auction, report, getServerNow());
+    const fileName = `${buildFileStem(auction.name, 'report')}.pdf`;
+    await share.shareLocalFile(await pdf.renderPdf(html, fileName));
+  });
+
+  return (
+    <ScreenFooter>
+      <View className="flex-row gap-2.5">
+        <ActionButton
+          label="Export CSV"
+          icon={Table}
+          variant="secondary"
+          className="flex-1"
+          isPending={csvExport.isPending}
+          onPress={csvExport.startExport}
+        />
+        <ActionButton
+          label="Export PDF"
+          icon={FileText}
+          className="flex-1"
+          isPending={pdfExport.isPending}
+          onPress={pdfExport.startExport}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}

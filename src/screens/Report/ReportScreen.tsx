@@ -1,0 +1,121 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { hasEnded } from '../../../domain/auctionState';
+import type { Squad } from '../../../domain/report/buildReport';
+import type { Auction } from '../../../domain/schemas/auction';
+import { FORMAT_WORDING } from '../../../domain/wording';
+import { AuctionLoader } from '../../components/Auction/AuctionLoader';
+import { IconButton } from '../../components/Button/IconButton';
+import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
+import { LoadFailure, StateMessage } from '../../components/Feedback/StateMessage';
+import { Screen, ScreenBody } from '../../components/Layout/Screen';
+import { ScreenHeader } from '../../components/Layout/ScreenHeader';
+import { SyncBanners } from '../../components/Sync/SyncBanners';
+import { formatDay } from '../../components/Text/dateFormat';
+import { useRetry } from '../../hooks/useRetry';
+import { useServerClock } from '../../hooks/useServerClock';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useAppSelector, useAuctionSelector } from '../../store/hooks';
+import { selectOwnTeam } from '../../store/selectors/auctionSelectors';
+import { selectIsOnline } from '../../store/selectors/connectionSelectors';
+import { ExportButtons } from './ExportButtons';
+import { ReportMenu } from './ReportMenu';
+import { ReportPanes } from './ReportPanes';
+import { SquadShareSheet } from './SquadShareSheet';
+import { useReport } from './useReport';
+
+const SKELETON_HEIGHTS = [104, 76, 330];
+
+function UnloadedReport({ hasFailed }: { hasFailed: boolean }) {
+  const isOnline = useAppSelector(selectIsOnline);
+  const retryConnection = useRetry();
+  return (
+    <ScreenBody>
+      {hasFailed || !isOnline ? (
+        <LoadFailure subject="the report" isOffline={!isOnline} onRetry={retryConnection} />
+      ) : (
+        <LoadingSkeleton blockHeights={SKELETON_HEIGHTS} />
+      )}
+    </ScreenBody>
+  );
+}
+
+function EmptyReport({ auction }: { auction: Auction }) {
+  const { lotNoun } = FORMAT_WORDING[auction.format];
+  const wording = hasEnded(auction)
+    ? { title: 'No results', message: `This auction ended before any ${lotNoun} was sold.` }
+    : {
+        title: 'No results yet',
+        message: `Spending, squads and top sales appear here once the first ${lotNoun} is sold.`,
+      };
+  return (
+    <ScreenBody>
+      <StateMessage icon={ChartBar} {...wording} />
+    </ScreenBody>
+  );
+}
+
+function AuctionReport({ auction }: { auction: Auction }) {
+  const { report, hasFailed } = useReport(auction.id);
+  const ownTeam = useAuctionSelector(selectOwnTeam, auction.id);
+  const now = useServerClock()();
+  const [sharedSquad, setSharedSquad] = useState<Squad | null>(null);
+  const ownSquad = report?.squads.find(squad => squad.team.id === ownTeam?.id);
+
+  function renderContent() {
+    if (!report) return <UnloadedReport hasFailed={hasFailed} />;
+    if (report.soldCount + report.unsoldLots.length === 0) return <EmptyReport auction={auction} />;
+    return (
+      <>
+        <ReportPanes auction={auction} report={report} onShareSquad={setSharedSquad} />
+        <ExportButtons auction={auction} report={report} />
+      </>
+    );
+  }
+
+  return (
+    <Screen isFullWidth>
+      <ScreenHeader
+        title="Report"
+        subtitle={`${auction.name} · ${formatDay(auction.endedAt ?? now, now)}`}
+        actions={
+          <>
+            {ownSquad && ownSquad.sales.length > 0 && (
+              <IconButton
+                icon={Share}
+                label="Share my squad"
+                onPress={() => setSharedSquad(ownSquad)}
+              />
+            )}
+            <ReportMenu auction={auction} />
+          </>
+        }
+      />
+      <View className="gap-2 px-gutter pb-2">
+        <SyncBanners auctionId={auction.id} />
+      </View>
+      {renderContent()}
+      {sharedSquad && (
+        <SquadShareSheet
+          auction={auction}
+          squad={sharedSquad}
+          onClose={() => setSharedSquad(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReportScreen({ route }: RootScreenProps<'Report'>) {
+  return (
+    <AuctionLoader
+      auctionId={route.params.auctionId}
+      title="Report"
+      skeletonHeights={SKELETON_HEIGHTS}
+    >
+      {auction => <AuctionReport auction={auction} />}
+    </AuctionLoader>
+  );
+}

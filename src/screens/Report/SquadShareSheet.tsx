@@ -1,0 +1,48 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import type { Squad } from '../../../domain/report/buildReport';
+import { buildFileStem } from '../../../domain/report/fileStem';
+import type { Auction } from '../../../domain/schemas/auction';
+import { ActionButton } from '../../components/Button/ActionButton';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { useServices } from '../../services/ServicesContext';
+import { SquadPoster } from './SquadPoster';
+import { useExport } from './useExport';
+
+/** With a larger squad, the image scrolls by itself and the button stays in view. */
+const MAX_INLINE_SALE_COUNT = 5;
+
+interface SquadShareSheetProps {
+  auction: Auction;
+  squad: Squad;
+  onClose(): void;
+}
+
+export function SquadShareSheet({ auction, squad, onClose }: SquadShareSheetProps) {
+  const { share, viewCapture } = useServices();
+  const posterRef = useRef<View>(null);
+  const imageExport = useExport('image', async () => {
+    const fileName = `${buildFileStem(squad.team.name, 'squad')}.png`;
+    await share.shareLocalFile(await viewCapture.captureView(posterRef, fileName));
+  });
+  const isLargeSquad = squad.sales.length > MAX_INLINE_SALE_COUNT;
+
+  const poster = (
+    <View className="w-full max-w-[420px] self-center overflow-hidden rounded-card border border-border">
+      <SquadPoster ref={posterRef} auction={auction} squad={squad} />
+    </View>
+  );
+  return (
+    <Sheet title="Share squad" isFullHeight={isLargeSquad} onClose={onClose}>
+      {isLargeSquad ? <BottomSheetScrollView>{poster}</BottomSheetScrollView> : poster}
+      <ActionButton
+        label="Share image"
+        icon={Share}
+        isPending={imageExport.isPending}
+        onPress={imageExport.startExport}
+      />
+    </Sheet>
+  );
+}
