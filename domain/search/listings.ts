@@ -8,6 +8,11 @@ export const UPCOMING_DAY_COUNT = 30;
 /** A scheduled auction never starts itself, so it stays in Search this long for a late host. */
 const MAX_OVERDUE_MS = 6 * millisecondsInHour;
 
+export interface SearchFilter {
+  queryText: string;
+  hiddenHostIds: string[];
+}
+
 export interface SortKeyRange {
   min: number;
   max: number;
@@ -41,6 +46,7 @@ export function getListingTokens(listing: Listing): string[] {
   return getIndexTokens(getSearchableTexts(listing));
 }
 
-export function matchesQuery(listing: Listing, query: string): boolean {
-  return getSearchableTexts(listing).some(text => findMatch(text, query) !== null);
+export function matchesFilter(listing: Listing, filter: SearchFilter): boolean {
+  if (filter.hiddenHostIds.includes(listing.hostId)) return false;
+  return getSearchableTexts(listing).some(text => findMatch(text, filter.queryText) !== null);
 }

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { enqueueToast } from '../components/Feedback/toasts';
 import { useServices } from '../services/ServicesContext';
@@ -23,6 +23,9 @@ export function NotificationRouter() {
     ({ routes, index }) => liveRouteSchema.safeParse(routes[index]).data?.params.auctionId ?? null,
   );
 
+  // On a cold start the tap is reported while the navigator mounts, when it would drop an action.
+  const [pressedAuctionId, setPressedAuctionId] = useState<string | null>(null);
+
   const openAuction = useEffectEvent((auctionId: string) => {
     if (auctionId === openAuctionId) return;
     const membership = memberships?.find(({ auction }) => auction.id === auctionId);
@@ -31,22 +34,24 @@ export function NotificationRouter() {
   });
 
   useEffect(() => {
+    if (!pressedAuctionId) return;
+    openAuction(pressedAuctionId);
+    setPressedAuctionId(null);
+  }, [pressedAuctionId]);
+
+  useEffect(() => {
     dispatch(openAuctionChanged(openAuctionId));
   }, [dispatch, openAuctionId]);
 
   useEffect(
-    () =>
-      push.onPress(
-        auctionId => openAuction(auctionId),
-        error => crashReporter.recordError(error, 'onPress'),
-      ),
+    () => push.onPress(setPressedAuctionId, error => crashReporter.recordError(error, 'onPress')),
     [push, crashReporter],
   );
 
   useEffect(() => {
     if (!banner) return;
     const { title, body, auctionId } = banner;
-    enqueueToast('info', title, { detail: body, onPress: () => openAuction(auctionId) });
+    enqueueToast('info', title, { detail: body, onPress: () => setPressedAuctionId(auctionId) });
     dispatch(bannerShown());
   }, [banner, dispatch]);
 

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, sortBy } from 'es-toolkit';
 import Eye from 'lucide-react-native/icons/eye';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { StateMessage } from '../../components/Feedback/StateMessage';
@@ -12,7 +12,7 @@ import { preferencesChanged } from '../../store/slices/preferencesSlice';
 export function HiddenHostsSheet({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const { hiddenHosts } = useAppSelector(selectPreferences);
-  const hostEntries = Object.entries(hiddenHosts);
+  const hostEntries = sortBy(Object.entries(hiddenHosts), [([, hostName]) => hostName]);
 
   const unhideHost = (hostId: string) =>
     dispatch(preferencesChanged({ hiddenHosts: omit(hiddenHosts, [hostId]) }));

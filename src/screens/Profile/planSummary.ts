@@ -3,7 +3,7 @@ import type { Plan, User } from '../../../domain/schemas/user';
 import { formatDay } from '../../components/Text/dateFormat';
 
 export function describePlanFeatures(plan: Plan): string {
-  if (plan === 'none') return 'Join, bid and watch as often as you like';
+  if (plan === 'none') return 'Join, bid and watch without limit';
   const { teamLimit, canCast } = PLAN_FEATURES[plan];
   const teams = teamLimit === Infinity ? 'Unlimited teams' : `Up to ${teamLimit} teams`;
   return canCast ? `${teams} · Big-screen view` : teams;

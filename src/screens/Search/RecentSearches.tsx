@@ -22,7 +22,7 @@ function RecentSearchChip({ search, onSelect, onRemove }: RecentSearchChipProps)
         onPress={() => onSelect()}
         className="min-h-11 min-w-11 max-w-[200px] justify-center pl-4 active:opacity-70"
       >
-        <AppText variant="caption" numberOfLines={1} className="-mr-1.5">
+        <AppText variant="caption" numberOfLines={1}>
           {search}
         </AppText>
       </Pressable>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { matchesFilter } from '../../../domain/search/listings';
 import { normalizeText } from '../../../domain/search/searchText';
 import { getFailureReason } from '../../store/api/requests';
 import { useSearchListingsInfiniteQuery } from '../../store/api/searchApi';
@@ -22,7 +23,8 @@ function useDebouncedText(text: string): string {
 export function useListingSearch(inputText: string) {
   const queryText = useDebouncedText(normalizeText(inputText));
   const hiddenHostIds = Object.keys(useAppSelector(selectPreferences).hiddenHosts);
-  const request = useSearchListingsInfiniteQuery({ queryText, hiddenHostIds });
+  const filter = { queryText, hiddenHostIds };
+  const request = useSearchListingsInfiniteQuery(filter);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const isFocused = useIsFocused();
@@ -42,13 +44,13 @@ export function useListingSearch(inputText: string) {
     if (request.hasNextPage && !request.isFetching) request.fetchNextPage();
   }
 
-  // The previous query's results stay until the next arrive, but not once that request has failed.
+  // While a new filter loads, `data` holds the previous results, and those that match it stay.
   const pages = (request.isError ? request.currentData : request.data)?.pages ?? [];
   return {
     queryText,
     // An auction that is rescheduled between two requests can be on two pages.
     listings: uniqBy(
-      pages.flatMap(page => page.listings),
+      pages.flatMap(page => page.listings).filter(listing => matchesFilter(listing, filter)),
       listing => listing.id,
     ),
     failureReason: request.isError ? getFailureReason(request.error) : null,

@@ -15,7 +15,12 @@ import {
 import pTimeout from 'p-timeout';
 import { reportListingContract } from '../../../domain/callables/searchContracts';
 import { listingSchema, type Listing } from '../../../domain/schemas/listing';
-import { getSearchRanges, matchesQuery, type SortKeyRange } from '../../../domain/search/listings';
+import {
+  getSearchRanges,
+  matchesFilter,
+  type SearchFilter,
+  type SortKeyRange,
+} from '../../../domain/search/listings';
 import { getQueryTokens } from '../../../domain/search/searchText';
 import { parseDocument } from '../listeners/parsedListeners';
 import { getServerNow } from '../serverTime';
@@ -27,11 +32,6 @@ const PAGE_SIZE = 20;
 /** Firestore bills a count up to this as one read. */
 const MAX_CANDIDATE_COUNT = 1000;
 const TIMEOUT_OPTIONS = { milliseconds: REQUEST_TIMEOUT_MS };
-
-interface SearchFilter {
-  queryText: string;
-  hiddenHostIds: string[];
-}
 
 /** The last candidate that was read; null before the first page and after the last. */
 type SearchCursor = Pick<Listing, 'id' | 'sortKey'> | null;
@@ -76,15 +76,12 @@ async function readCandidates(candidateQuery: Query, range: SortKeyRange, cursor
 
 /** Reads candidates until it has a page of matches, or there are no more. */
 async function searchListings(
-  { queryArg, pageParam }: { queryArg: SearchFilter; pageParam: SearchCursor },
+  { queryArg: filter, pageParam }: { queryArg: SearchFilter; pageParam: SearchCursor },
   { dispatch, getState, services }: StoreContext,
 ): Promise<SearchPage> {
   if (!getState().connection.isNetworkAvailable) throw new RequestError('offline');
-  const { queryText, hiddenHostIds } = queryArg;
-  const isMatch = (listing: Listing) =>
-    matchesQuery(listing, queryText) && !hiddenHostIds.includes(listing.hostId);
   const candidateQuery = await pTimeout(
-    chooseCandidateQuery(services.firebase.firestore, queryText),
+    chooseCandidateQuery(services.firebase.firestore, filter.queryText),
     TIMEOUT_OPTIONS,
   );
 
@@ -94,7 +91,7 @@ async function searchListings(
     let hasMoreCandidates = !cursor || cursor.sortKey <= range.max;
     while (hasMoreCandidates) {
       const candidates = await readCandidates(candidateQuery, range, cursor);
-      listings.push(...candidates.filter(isMatch));
+      listings.push(...candidates.filter(listing => matchesFilter(listing, filter)));
       cursor = candidates.at(-1) ?? cursor;
       if (listings.length >= PAGE_SIZE) return { listings, nextCursor: cursor };
       hasMoreCandidates = candidates.length === PAGE_SIZE;

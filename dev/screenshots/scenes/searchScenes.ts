@@ -1,0 +1,104 @@
+import { addDays, setHours, startOfDay } from 'date-fns';
+import { once, range } from 'es-toolkit';
+import type { Page } from 'playwright-core';
+import type { AuctionSettings } from '../../../domain/schemas/auction';
+import { setNetworkAvailable } from '../../browser/openPreview';
+import type { AuctionFixture } from '../../fixtures/auctionFixtures';
+import { mergeDocument } from '../../seed/adminDatabase';
+import { seedAuction } from '../../seed/seedAuction';
+import { seedUser } from '../../seed/seedUser';
+import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+
+const FIRESTORE_URL_PATTERN = /google\.firestore|runAggregationQuery/;
+
+function buildUpcomingAuction(
+  settings: Partial<AuctionSettings>,
+  dayCount: number,
+  teamCount: number,
+): AuctionFixture {
+  const scheduledAt = setHours(startOfDay(addDays(Date.now(), dayCount)), 19).getTime();
+  return {
+    status: 'scheduled',
+    settings: { ...settings, visibility: 'listed', scheduledAt },
+    teams: range(teamCount).map(() => ({})),
+  };
+}
+
+/** Every user sees the same listings, so they are seeded once for all devices. */
+const seedListings = once(async () => {
+  const host = await seedUser({ displayName: 'Priya Sharma', plan: 'premium' });
+  const fixtures: AuctionFixture[] = [
+    {
+      settings: { visibility: 'listed', defaultMaxSquad: 15 },
+      teams: range(6).map(() => ({})),
+      lots: range(90).map(index => (index < 38 ? { result: 'unsold' } : {})),
+      openLotId: 'lot-39',
+    },
+    buildUpcomingAuction({ name: 'Riverside Futsal League', sport: 'Football' }, 1, 8),
+    buildUpcomingAuction({ name: 'City Padel League', sport: 'Padel', format: 'team' }, 16, 12),
+    buildUpcomingAuction({ name: 'मुंबई सोसायटी प्रीमियर लीग', sport: 'Kabaddi' }, 2, 20),
+    buildUpcomingAuction({ name: 'دوري الشركات', sport: 'Kabaddi', format: 'number' }, 3, 2),
+    buildUpcomingAuction(
+      { name: 'Greater Manchester Corporate Winter Cup!', sport: 'Kabaddi' },
+      4,
+      10,
+    ),
+  ];
+  await Promise.all(fixtures.map(fixture => seedAuction({ ...fixture, host })));
+});
+
+async function openHome({ openApp }: SceneContext): Promise<Page> {
+  await seedListings();
+  const user = await seedUser();
+  await mergeDocument(`users/${user.id}`, { recentSearches: ['padel', 'premier', 'basketball'] });
+  return openApp(user);
+}
+
+async function enterQuery(page: Page, queryText: string, expectedText: string): Promise<void> {
+  await page.getByRole('searchbox').fill(queryText);
+  await page.getByText(expectedText, { exact: true }).first().waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'search',
+    devices: ALL_DEVICES,
+    async runScene(context) {
+      const page = await openHome(context);
+      await clickTab(page, 'Search');
+      await page.getByRole('heading', { name: 'Live now' }).waitFor();
+      await context.captureState(page, 'opened');
+      await enterQuery(page, 'league', 'League');
+      await context.captureState(page, 'matches');
+    },
+  },
+  {
+    name: 'searchStates',
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openHome(context);
+      await clickTab(page, 'Search');
+      await enterQuery(page, 'kabad', 'Kabad');
+      await captureState(page, 'long-names');
+      await clickButton(page, /^Report or hide Greater/);
+      await captureState(page, 'menu');
+      await clickButton(page, /^Report auction/);
+      await page.getByRole('radio', { name: /^Spam/ }).click();
+      await captureState(page, 'report');
+      await clickButton(page, 'Close');
+
+      await setNetworkAvailable(page, false);
+      await captureState(page, 'offline-with-results');
+      await enterQuery(page, 'c++ (', "You're offline");
+      await captureState(page, 'offline');
+      await setNetworkAvailable(page, true);
+      await page.getByRole('heading', { name: /^Nothing matches/ }).waitFor();
+      await captureState(page, 'no-match');
+
+      // A route that is never continued leaves the request pending.
+      await page.route(FIRESTORE_URL_PATTERN, () => {});
+      await page.getByRole('searchbox').fill('premier');
+      await captureState(page, 'loading');
+    },
+  },
+];
