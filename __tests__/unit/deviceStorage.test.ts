@@ -114,6 +114,22 @@ test('dismissing an unreadable op removes it from storage', async () => {
   expect(listStoredKeys(host, '/ops/')).toEqual([]);
 });
 
+test('a copy that is being saved as the session ends is not written', async () => {
+  const { host } = await openInMemoryRoom();
+  const { storage } = host.services;
+  storage.entries.clear();
+  await host.launchApp();
+  jest.spyOn(storage, 'getAllKeys').mockImplementationOnce(async () => {
+    host.stopSession();
+    return [];
+  });
+
+  host.link.deliverSnapshot();
+  await advanceTimers(0);
+
+  expect(listStoredKeys(host, '/auctions/')).toEqual([]);
+});
+
 describe('a failed read of the queue', () => {
   async function launchWithFailedRead(host) {
     jest.spyOn(host.services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('code=EIO'));

@@ -9,7 +9,7 @@ import { createRefusal, SUCCESS, type Result } from '../../../domain/result';
 import { auctionOpSchema, type AuctionOp, type OpRequest } from '../../../domain/schemas/op';
 import { selectIsDisconnected } from '../selectors/connectionSelectors';
 import { selectConfirmedState, selectIsStartPending } from '../selectors/opQueueSelectors';
-import { selectOptimisticState } from '../selectors/optimisticState';
+import { cachePrediction, selectOptimisticState } from '../selectors/optimisticState';
 import { getServerNow } from '../serverTime';
 import { opsEnqueued, type NewOp } from '../slices/opQueueSlice';
 import type { AppThunk, RootState } from '../types';
@@ -66,6 +66,7 @@ export const enqueueOps =
       const isFailedSale = op.type === 'closeLot' && draft.auction !== auctionBefore;
       if (!outcome.ok && !isFailedSale) return outcome;
     }
+    cachePrediction(getState(), ops, draft.state);
     dispatch(opsEnqueued({ auctionId, ops: newOps, createdAt: clock.getDeviceTime() }));
     return SUCCESS;
   };

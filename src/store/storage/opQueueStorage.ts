@@ -55,5 +55,6 @@ export async function writeOpQueue(
 
   const changedOps = difference(currentOps, savedOps);
   await writeValues(storage, Object.fromEntries(changedOps.map(op => [getKey(op), op])));
-  await removeKeys(storage, difference(savedOps.map(getKey), currentOps.map(getKey)));
+  const outdatedOps = difference(savedOps, currentOps);
+  await removeKeys(storage, difference(outdatedOps.map(getKey), changedOps.map(getKey)));
 }

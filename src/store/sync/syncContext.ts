@@ -1,4 +1,5 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
 import type { StoreServices } from '../../services/services';
 import type { AppDispatch, RootState, StoreContext } from '../types';
 
@@ -13,6 +14,16 @@ export interface SyncContext extends StoreContext {
 
 export type SyncTask = (context: SyncContext) => Promise<void>;
 
+/** Drops a write that a task issues after sign-out, which would outlive the erasure of its data. */
+function createSessionStorage(storage: KeyValueStorage, signal: AbortSignal): KeyValueStorage {
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+    getMany: keys => storage.getMany(keys),
+    removeMany: keys => storage.removeMany(keys),
+    setMany: entries => (signal.aborted ? Promise.resolve() : storage.setMany(entries)),
+  };
+}
+
 export function createSyncContext(
   api: ListenerEffectAPI<RootState, AppDispatch>,
   userId: string,
@@ -25,7 +36,7 @@ export function createSyncContext(
   }
   return {
     userId,
-    services,
+    services: { ...services, storage: createSessionStorage(services.storage, api.signal) },
     dispatch: api.dispatch,
     getState,
     waitUntil: async (predicate, timeoutMs) =>

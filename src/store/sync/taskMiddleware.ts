@@ -10,21 +10,18 @@ export function createTaskMiddleware(services: StoreServices, tasks: Record<stri
     onError: error => services.crashReporter.recordError(error, 'listenerMiddleware'),
   });
 
-  listenerMiddleware.startListening({
-    matcher: isAnyOf(sessionStarted, sessionEnded),
-    async effect(action, api) {
-      api.cancelActiveListeners();
-      if (!sessionStarted.match(action)) return;
-
-      const context = createSyncContext(api, action.payload.userId, services);
-      const taskRuns = Object.entries(tasks).map(([taskName, runTask]) =>
-        runTask(context).catch(error => {
+  for (const [taskName, runTask] of Object.entries(tasks)) {
+    listenerMiddleware.startListening({
+      matcher: isAnyOf(sessionStarted, sessionEnded),
+      async effect(action, api) {
+        api.cancelActiveListeners();
+        if (!sessionStarted.match(action)) return;
+        await runTask(createSyncContext(api, action.payload.userId, services)).catch(error => {
           if (!api.signal.aborted) services.crashReporter.recordError(error, taskName);
-        }),
-      );
-      await Promise.all(taskRuns);
-    },
-  });
+        });
+      },
+    });
+  }
 
   return listenerMiddleware.middleware;
 }
