@@ -1,0 +1,116 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { pick } from 'es-toolkit';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { SegmentedTabs } from '../../../components/Input/SegmentedTabs';
+import { Divider } from '../../../components/Layout/Card';
+import { AppText } from '../../../components/Text/AppText';
+import { SectionLabel } from '../../../components/Text/SectionLabel';
+import { useAppSelector, useAuctionSelector } from '../../../store/hooks';
+import { selectAuction, selectOwnTeam } from '../../../store/selectors/auctionSelectors';
+import type { RootState } from '../../../store/types';
+import { layout } from '../../../theme/tokens';
+import { selectCanCorrectSales } from '../liveSelectors';
+import type { PaneProps } from '../sheets/liveSheet';
+import { DetailRow } from './DetailRow';
+import { getDetailTabs, type DetailTabName } from './detailTabs';
+import { ListPlaceholder } from './ListPlaceholder';
+import { useDetailItems, type DetailItem } from './useDetailItems';
+
+const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingBottom: 8 };
+
+interface DetailListProps extends PaneProps {
+  /** Scrolls with the list, above its tabs, and returns into view when a lot opens. */
+  header?: ReactNode;
+}
+
+/** Omits every field that a bid changes, so that a bid re-renders no list of lots. */
+function selectListContext(state: RootState, auctionId: string) {
+  const auction = selectAuction(state, auctionId);
+  return auction && pick(auction, ['status', 'format', 'unit', 'currentLotId']);
+}
+
+type ListContext = NonNullable<ReturnType<typeof selectListContext>>;
+
+function TabbedList({
+  auctionId,
+  header,
+  onOpenSheet,
+  status,
+  format,
+  unit,
+  currentLotId,
+}: DetailListProps & ListContext) {
+  const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const ownTeamId = useAuctionSelector(selectOwnTeam, auctionId)?.id;
+  const canCorrectSales = useAuctionSelector(selectCanCorrectSales, auctionId);
+  const [selectedName, setSelectedName] = useState<DetailTabName | null>(null);
+  const { tabs, activeTab } = getDetailTabs(
+    { status, format, hasOwnTeam: ownTeamId !== undefined },
+    selectedName,
+  );
+  const { items, hasFailed } = useDetailItems(auctionId, activeTab.value, ownTeamId);
+  const isResultsTab = activeTab.value === 'results';
+
+  const hasHeader = header !== undefined;
+  useEffect(() => {
+    if (hasHeader && currentLotId) listRef.current?.scrollToTop();
+  }, [currentLotId, hasHeader]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => item.value.id}
+      getItemType={item => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_PADDING}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <View className="gap-3 pb-1">
+          {header}
+          {tabs.length > 1 ? (
+            <SegmentedTabs<DetailTabName>
+              options={tabs}
+              value={activeTab.value}
+              onChange={setSelectedName}
+            />
+          ) : (
+            <SectionLabel>{activeTab.label}</SectionLabel>
+          )}
+          {isResultsTab && canCorrectSales && Boolean(items?.length) && (
+            <AppText variant="caption" tone="textSubtle">
+              Tap a result to correct it.
+            </AppText>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <ListPlaceholder
+          isLoaded={items !== undefined}
+          hasFailed={hasFailed}
+          emptyText={activeTab.emptyText}
+        />
+      }
+      renderItem={({ item, index }) => (
+        <DetailRow
+          item={item}
+          index={index}
+          unit={unit}
+          isBuyerShown={isResultsTab}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+    />
+  );
+}
+
+/** The bids, the pool, the user's squad and the results, as tabs of one list. */
+export function DetailList(props: DetailListProps) {
+  const context = useAppSelector(state => selectListContext(state, props.auctionId), shallowEqual);
+  // The list spans the gutters, so that the team strip in its header scrolls to the screen's edges.
+  return (
+    <View className="-mx-gutter flex-1">{context && <TabbedList {...props} {...context} />}</View>
+  );
+}

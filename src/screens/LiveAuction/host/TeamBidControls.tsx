@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { getMinBid } from '../../../../domain/bidding';
+import type { Auction } from '../../../../domain/schemas/auction';
+import type { Bid } from '../../../../domain/schemas/bid';
+import type { Lot } from '../../../../domain/schemas/lot';
+import type { Team } from '../../../../domain/schemas/team';
+import { FORMAT_WORDING } from '../../../../domain/wording';
+import { ActionButton } from '../../../components/Button/ActionButton';
+import { AppText } from '../../../components/Text/AppText';
+import { useHostAction } from '../../../hooks/useHostAction';
+import { placeBidForTeam } from '../../../store/actions/liveActions';
+import { useAuctionSelector } from '../../../store/hooks';
+import { selectOwnTeam, selectTeams } from '../../../store/selectors/auctionSelectors';
+import { usePressLock } from '../timing/usePressLock';
+import { TeamBidButton } from './TeamBidButton';
+import { TeamBidSheet } from './TeamBidSheet';
+import { TeamGrid } from './TeamGrid';
+
+/** Lets the host enter the bids of owners who bid aloud, and those of the host's own team. */
+export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }) {
+  const runHostAction = useHostAction(auction.id);
+  const teams = useAuctionSelector(selectTeams, auction.id);
+  const ownTeam = useAuctionSelector(selectOwnTeam, auction.id);
+  const [sheetKind, setSheetKind] = useState<Bid['kind'] | null>(null);
+  const minBid = getMinBid(auction);
+  const isLocked = usePressLock(minBid);
+  const isPaused = auction.status === 'paused';
+  const { teamNoun } = FORMAT_WORDING[auction.format];
+
+  const renderTeam = (team: Team) => (
+    <TeamBidButton
+      auction={auction}
+      team={team}
+      isLocked={isLocked}
+      onBid={amount =>
+        runHostAction(placeBidForTeam(auction.id, { teamId: team.id, kind: 'bid', amount }))
+      }
+    />
+  );
+
+  const renderSheetLink = (label: string, kind: Bid['kind']) => (
+    <ActionButton
+      label={label}
+      accessibilityLabel={`${kind === 'bid' ? 'Custom bid' : label} for a ${teamNoun}`}
+      variant="link"
+      size="compact"
+      isDisabled={isPaused}
+      onPress={() => setSheetKind(kind)}
+    />
+  );
+
+  return (
+    <View className="-mt-2.5">
+      <View className="-mr-3.5 flex-row items-center">
+        <AppText variant="label" tone="textSubtle" numberOfLines={2} className="flex-1">
+          {isPaused
+            ? 'Resume to take bids'
+            : `Tap a ${teamNoun} to bid ${formatAuctionAmount(minBid, auction.unit)}`}
+        </AppText>
+        {auction.format === 'number' && renderSheetLink('Skip', 'skip')}
+        {renderSheetLink('Custom', 'bid')}
+      </View>
+      <View className="flex-row gap-1.5">
+        {ownTeam && renderTeam(ownTeam)}
+        <TeamGrid teams={teams.filter(team => team !== ownTeam)} renderTeam={renderTeam} />
+      </View>
+      {sheetKind && (
+        <TeamBidSheet
+          auction={auction}
+          lot={lot}
+          kind={sheetKind}
+          onClose={() => setSheetKind(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { FORMAT_WORDING } from '../../../../domain/wording';
+import { SectionLabel } from '../../../components/Text/SectionLabel';
+import { useAuctionSelector } from '../../../store/hooks';
+import {
+  selectAuction,
+  selectOwnTeam,
+  selectTeams,
+} from '../../../store/selectors/auctionSelectors';
+import { layout } from '../../../theme/tokens';
+import { EmptyListText } from '../details/ListPlaceholder';
+import { selectLeadingTeam } from '../liveSelectors';
+import type { PaneProps } from '../sheets/liveSheet';
+import { TeamCard } from './TeamCard';
+import { describeBidLimit } from './teamText';
+
+const STRIP_PADDING = { paddingHorizontal: layout.gutter };
+
+/** Every team, the user's own first: a strip on a phone and a column on a tablet. */
+export function TeamList({
+  auctionId,
+  onOpenSheet,
+  variant,
+}: PaneProps & { variant: 'strip' | 'column' }) {
+  const auction = useAuctionSelector(selectAuction, auctionId);
+  const teams = useAuctionSelector(selectTeams, auctionId);
+  const ownTeam = useAuctionSelector(selectOwnTeam, auctionId);
+  const leadingTeam = useAuctionSelector(selectLeadingTeam, auctionId);
+  const isStrip = variant === 'strip';
+  if (!auction || (isStrip && teams.length === 0)) return null;
+
+  const { teamNoun } = FORMAT_WORDING[auction.format];
+  return (
+    <View className={isStrip ? '-mx-gutter' : 'flex-1 gap-2.5'}>
+      {!isStrip && <SectionLabel>{`${teamNoun}s · Budget left`}</SectionLabel>}
+      <FlashList
+        horizontal={isStrip}
+        data={ownTeam ? [ownTeam, ...teams.filter(team => team !== ownTeam)] : teams}
+        keyExtractor={team => team.id}
+        showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={isStrip ? STRIP_PADDING : undefined}
+        ListEmptyComponent={<EmptyListText>{`No ${teamNoun}s yet.`}</EmptyListText>}
+        renderItem={({ item: team }) => (
+          <TeamCard
+            team={team}
+            unit={auction.unit}
+            limitText={describeBidLimit(auction, team)}
+            isOwn={team === ownTeam}
+            isLeading={team === leadingTeam}
+            isWide={!isStrip}
+            onOpenSheet={onOpenSheet}
+          />
+        )}
+      />
+    </View>
+  );
+}

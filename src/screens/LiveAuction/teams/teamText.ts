@@ -1,0 +1,13 @@
+import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { hasEnded } from '../../../../domain/auctionState';
+import { getMaxBid, isSquadFull } from '../../../../domain/bidding';
+import type { Auction } from '../../../../domain/schemas/auction';
+import type { Team } from '../../../../domain/schemas/team';
+
+/** "Max bid 3,350", why the team cannot bid, or after the auction what it spent. */
+export function describeBidLimit(auction: Auction, team: Team): string {
+  if (hasEnded(auction)) return `Spent ${formatAuctionAmount(team.spent, auction.unit)}`;
+  if (isSquadFull(team)) return 'Squad full';
+  if (auction.skippedTeamIds.includes(team.id)) return 'Skipped';
+  return `Max bid ${formatAuctionAmount(getMaxBid(auction, team), auction.unit)}`;
+}
