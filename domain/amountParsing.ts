@@ -6,9 +6,9 @@ export type ParsedAmount = { ok: true; amount: number } | { ok: false; message: 
 
 const SCALES = [
   { pattern: /^(k|thousands?)$/, multiplier: 1000 },
-  { pattern: /^(l|lacs?|lakhs?|लाख)$/, multiplier: LAKH },
+  { pattern: /^(l|lacs?|lakhs?)$/, multiplier: LAKH },
   { pattern: /^(m|mn|mil|mio|millions?)$/, multiplier: 1_000_000 },
-  { pattern: /^(crs?|crores?|करोड़)$/, multiplier: CRORE },
+  { pattern: /^(crs?|crores?)$/, multiplier: CRORE },
 ];
 
 const CURRENCY_PATTERN =
@@ -33,6 +33,7 @@ export function findScaleMultiplier(word: string): number | undefined {
 
 function splitAmountText(text: string) {
   const bareText = text
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(/(\d)([a-z])/, '$1 $2')

@@ -1,5 +1,8 @@
 const LETTER_PATTERN = /[A-Za-z\u00C0-\u1FFF\u3040-\uD7AF\uFB50-\uFDFF\uFFFD]/;
 const EMAIL_OR_URL_PATTERN = /\S@[\w-]+\.\w|https?:\/\/|www\./i;
+const LIST_TITLE_PATTERN =
+  /\b(list|players|teams|auction|tournament|roster|registrations?|prices)\b/i;
+const EVENT_PATTERN = /\b(league|cup|squad|pool|draft|season)\b/i;
 
 const ROLE_WORDS = new Set(
   `bat batter batsman batsmen batswoman batting bowl bowler bowling all rounder allrounder round
@@ -7,7 +10,7 @@ const ROLE_WORDS = new Set(
   finisher top middle order leg off goal goalkeeper goalie defender defence defense defensive
   midfield midfielder forward striker winger wing attacker attacking back centre center full half
   left right side gk gkp def mid fwd df mf fw cb lb rb cm cdm cam lw rw st cf quarterback running
-  wide receiver tight end kicker qb wr te dst flex guard point shooting small power pg sg sf pf
+  wide receiver tight end kicker qb wr te dst flex guard point shooting small power pg sg pf
   pitcher catcher infielder outfielder shortstop raider setter libero blocker hitter drive revés
   backhand forehand captain`.split(/\s+/),
 );
@@ -53,9 +56,13 @@ export function isRoleText(text: string): boolean {
   return words.length > 0 && words.every(isRoleWord);
 }
 
+/** "Bowlers" or "Keeper:". A role in the singular could be a name, such as "Cam". */
+export function isRoleHeading(text: string): boolean {
+  return isRoleText(text) && /(s|men|[:-])$/i.test(text);
+}
+
 /** True for the usual wording of a list's first line, as opposed to a name. */
 export function isTitleText(text: string): boolean {
-  return /:$|\b(list|players|teams|auction|league|tournament|roster|squad|pool|draft|season|registrations?)\b/i.test(
-    text,
-  );
+  const namesEvent = EVENT_PATTERN.test(text) && text.split(' ').length > 2;
+  return text.endsWith(':') || LIST_TITLE_PATTERN.test(text) || namesEvent;
 }

@@ -57,18 +57,28 @@ function findTitledNameColumns(columns: Column[], format: AuctionFormat): Column
   return nameParts.length > 0 ? nameParts : compact([findColumnByKind(columns, ['otherName'])]);
 }
 
+function hasShortCodes({ values }: Column): boolean {
+  return isTrueForMost(values, value => /^[A-Z]{1,3}$/.test(value));
+}
+
+function couldHoldNames(column: Column): boolean {
+  if (hasRoles(column)) return false;
+  return (
+    !column.hasTitle || column.kind === 'team' || (column.kind === null && !hasShortCodes(column))
+  );
+}
+
 /** Names differ from each other, and unlike ids they have no digits. */
 function countDistinctNames({ values }: Column): number {
   return new Set(values.filter(value => !/\d/.test(value))).size;
 }
 
 function findUntitledNameColumns(columns: Column[]): Column[] {
-  const candidates = columns.filter(column => !hasRoles(column));
+  const candidates = columns.filter(couldHoldNames);
   const maxValueCount = Math.max(...candidates.map(column => column.values.length));
   const name =
     candidates.find(column => countDistinctNames(column) > maxValueCount / 2) ??
-    maxBy(candidates, column => new Set(column.values).size) ??
-    columns[0];
+    maxBy(candidates, column => new Set(column.values).size);
   if (!name) return [];
   const next = candidates.find(column => column.index === name.index + 1);
   const isSurnameNext =
@@ -76,7 +86,7 @@ function findUntitledNameColumns(columns: Column[]): Column[] {
     hasSingleWords(name) &&
     isMostlyDistinct(next.values) &&
     !next.values.some(isRoleText) &&
-    isTrueForMost(next.values, value => value.length > 2);
+    !hasShortCodes(next);
   return isSurnameNext ? [name, next] : [name];
 }
 

@@ -66,6 +66,18 @@ function scoreTable(rows: SourceRow[]): number {
   return 1 + getFilledCells(header).filter(classifyTitle).length;
 }
 
+/** True if a row ends in an unquoted "1,000", or in a "1,500" that makes it longer than another. */
+function hasSplitNumber(rows: SourceRow[]): boolean {
+  const cellLists = rows.map(row => row.cells).filter(cells => cells.length > 1);
+  const minCellCount = Math.min(...cellLists.map(cells => cells.length));
+  return cellLists.some(cells => {
+    const ending = cells.slice(-2).join(',');
+    return (
+      /^\D?\d{1,3},\d{3}$/.test(ending) && (ending.endsWith('000') || cells.length > minCellCount)
+    );
+  });
+}
+
 /** The delimiter of a table; null for a list that someone typed. */
 export function detectDelimiter(text: string): string | null {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
@@ -80,7 +92,8 @@ export function detectDelimiter(text: string): string | null {
 
   const lines = sample.split('\n').map(normalizeCell).filter(Boolean);
   if (isTrueForMost(lines, hasListMarker)) return null;
-  const isCsv = isTrueForMost(lines, line => CSV_COMMA_PATTERN.test(line));
+  const isCsv =
+    isTrueForMost(lines, line => CSV_COMMA_PATTERN.test(line)) && !hasSplitNumber(parseSample(','));
   return (
     TABLE_DELIMITERS.filter(delimiter => delimiter !== ',' || isCsv).find(delimiter =>
       isTrueForMost(parseSample(delimiter), row => row.cells.length > 1),

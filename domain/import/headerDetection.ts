@@ -1,12 +1,14 @@
 import { compact, maxBy, range, takeWhile, uniq } from 'es-toolkit';
 import { isAmountText } from '../amountParsing';
 import { isContactDetail, isRoleText, isTrueForMost } from './cellPatterns';
-import { classifyTitle, isNameTitle } from './headerTitles';
+import { classifyTitle, isNameTitle, type TitleKind } from './headerTitles';
 import { getColumnValues, getFilledCells, type SourceRow } from './sourceRows';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_FRAGMENT_ROW_COUNT = 3;
 const MAX_FRAGMENT_WORD_COUNT = 2;
+/** One of these alone makes no header: they also match "Tom Price" and "Chris Sale". */
+const WEAK_KINDS: TitleKind[] = ['possiblePrice', 'soldPrice', 'other'];
 
 /** A year can be a column's title; any other number is data. */
 function isDataValue(cell: string): boolean {
@@ -18,11 +20,11 @@ function scoreHeader(row: SourceRow, nextRows: SourceRow[]): number {
   const cells = getFilledCells(row);
   const isListTitle =
     cells.length === 1 && isTrueForMost(nextRows, nextRow => getFilledCells(nextRow).length > 1);
-  const kindCount = uniq(
-    compact(cells.filter(cell => !isDataValue(cell)).map(classifyTitle)),
-  ).length;
-  const isData = kindCount < 2 && cells.some(cell => isDataValue(cell) || isRoleText(cell));
-  return isListTitle || isData ? 0 : kindCount;
+  if (isListTitle) return 0;
+  const kinds = uniq(compact(cells.filter(cell => !isDataValue(cell)).map(classifyTitle)));
+  if (kinds.length > 1) return kinds.length;
+  const isData = cells.some(cell => isDataValue(cell) || isRoleText(cell));
+  return isData ? 0 : kinds.filter(kind => !WEAK_KINDS.includes(kind)).length;
 }
 
 /** A header in unknown words: text above a column of numbers, with no cell that its column repeats. */

@@ -4,6 +4,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import type { LotDetails } from '../schemas/lot';
 import { hasLetter, isContactDetail, isPhoneNumber } from './cellPatterns';
 import type { ColumnMapping } from './columnDetection';
+import { findFallbackNameColumns } from './fallbackNames';
 import { removeListMarker } from './listMarkers';
 import { getColumnValues, getFilledCells, type SourceRow } from './sourceRows';
 import type { ImportTable } from './table';
@@ -27,14 +28,21 @@ export interface ImportProblem {
   message: string;
 }
 
-export interface ImportPreview {
+interface ImportPreview {
   lots: PreviewLot[];
   problems: ImportProblem[];
+  /** The columns that gave a name where the name column is empty. */
+  fallbackNameColumns: number[];
 }
 
-function readMappedCells({ cells }: SourceRow, mapping: ColumnMapping) {
+function readMappedCells(
+  { cells }: SourceRow,
+  mapping: ColumnMapping,
+  fallbackNameColumns: number[],
+) {
   const readCell = (index: number | null) => (index === null ? '' : (cells[index] ?? ''));
-  const name = compact([mapping.nameColumn, mapping.surnameColumn].map(readCell)).join(' ');
+  const nameColumn = fallbackNameColumns.find(readCell) ?? mapping.nameColumn;
+  const name = compact([nameColumn, mapping.surnameColumn].map(readCell)).join(' ');
   const role = readCell(mapping.roleColumn);
   return {
     label: removeListMarker(name).normalize(),
@@ -49,10 +57,12 @@ function findTextProblem({ label, role, priceText }: ReturnType<typeof readMappe
   }
   if (!label) return 'The name is missing';
   if (isContactDetail(label) || !hasLetter(label)) return 'This is not a name';
-  if (label.length > MAX_NAME_LENGTH)
+  if (label.length > MAX_NAME_LENGTH) {
     return `The name is over the limit of ${MAX_NAME_LENGTH} characters`;
-  if (role && role.length > MAX_NAME_LENGTH)
+  }
+  if (role && role.length > MAX_NAME_LENGTH) {
     return `The role is over the limit of ${MAX_NAME_LENGTH} characters`;
+  }
   if (role && isContactDetail(role)) return 'The role holds contact details';
   return undefined;
 }
@@ -98,10 +108,11 @@ function parsePrice(text: string, multiplier: number, minPlausiblePrice: number)
 /** Turns each row into a lot or a problem. Only the mapped columns reach a lot. */
 export function buildPreview(table: ImportTable, mapping: ColumnMapping): ImportPreview {
   const minPlausiblePrice = getMinPlausiblePrice(table, mapping);
-  const preview: ImportPreview = { lots: [], problems: [] };
+  const fallbackNameColumns = findFallbackNameColumns(table, mapping.nameColumn);
+  const preview: ImportPreview = { lots: [], problems: [], fallbackNameColumns };
   for (const row of table.rows) {
     const { lineNumber } = row;
-    const mappedCells = readMappedCells(row, mapping);
+    const mappedCells = readMappedCells(row, mapping, fallbackNameColumns);
     const { label, role, priceText } = mappedCells;
     const addProblem = (message: string) =>
       preview.problems.push({

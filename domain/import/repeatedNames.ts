@@ -8,9 +8,9 @@ function getNameKey(label: string): string {
 /** A note for each lot whose name the list or the auction already has. */
 export function findRepeatedNames(
   lots: PreviewLot[],
-  existingLabels: string[],
+  existingLots: { label: string }[],
 ): Map<PreviewLot, string> {
-  const existingKeys = new Set(existingLabels.map(getNameKey));
+  const existingKeys = new Set(existingLots.map(lot => getNameKey(lot.label)));
   const firstLotsByKey = new Map<string, PreviewLot>();
   const notes = new Map<PreviewLot, string>();
   for (const lot of lots) {

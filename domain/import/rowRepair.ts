@@ -43,19 +43,3 @@ export function alignRow(row: SourceRow, pageTitles: string[], titles: string[])
       : row.problem,
   };
 }
-
-/** Lists that were joined can have "Player" beside "player", with each row filling only one. */
-export function mergeSplitColumns(rows: SourceRow[], titles: string[]): SourceRow[] {
-  const keys = titles.map(title => title.toLowerCase());
-  const splitColumns = keys
-    .map((key, index) => ({ key, index, firstIndex: keys.indexOf(key) }))
-    .filter(({ key, index, firstIndex }) => key !== '' && firstIndex < index)
-    .filter(
-      ({ index, firstIndex }) => !rows.some(({ cells }) => cells[index] && cells[firstIndex]),
-    );
-  return rows.map(row => {
-    const cells = [...row.cells];
-    for (const { index, firstIndex } of splitColumns) cells[firstIndex] ||= cells[index] ?? '';
-    return { ...row, cells };
-  });
-}

@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
-import { isRoleText, isTitleText } from './cellPatterns';
+import { isRoleHeading, isTitleText } from './cellPatterns';
 import { findHeaderIndex, readHeaderBlock, type HeaderBlock } from './headerDetection';
-import { alignRow, mergeSplitColumns, repairUnquotedComma } from './rowRepair';
+import { alignRow, repairUnquotedComma } from './rowRepair';
 import { getFilledCells, type SourceRow } from './sourceRows';
 
 const TOTAL_PATTERN = /^((grand |sub ?)?totals?|sum)( players| teams)?:?( \d+)?$/i;
-const RULED_LINE_PATTERN = /^[-=_*:+. ]+$/;
+const RULED_LINE_PATTERN = /^[-=_*:+.` ]+$/;
 const PAGE_NUMBER_PATTERN = /^(page )?\d{1,4}( of \d+)?$/i;
 
 /** The data rows of a list, without its titles, headers and totals. */
@@ -36,7 +36,7 @@ function isDataRow(row: SourceRow, columnCount: number): boolean {
   if (!firstCell || TOTAL_PATTERN.test(firstCell)) return false;
   if (otherCells.length > 0) return true;
   const isPageNumber = columnCount > 3 && PAGE_NUMBER_PATTERN.test(firstCell);
-  const isHeading = row.cells[0] === firstCell && isRoleText(firstCell);
+  const isHeading = row.cells[0] === firstCell && isRoleHeading(firstCell);
   return !isPageNumber && !isHeading;
 }
 
@@ -81,7 +81,7 @@ function buildTableWithHeader(
     titles,
     headerLineNumber: header.lineNumber,
     notes,
-    rows: mergeSplitColumns(dataRows, titles),
+    rows: dataRows,
   };
 }
 

@@ -1,26 +1,19 @@
-import { isAmountText } from '../amountParsing';
-import {
-  hasLetter,
-  isMostlyDistinct,
-  isRoleText,
-  isTitleText,
-  isTrueForMost,
-} from './cellPatterns';
-import { classifyTitle } from './headerTitles';
-import { hasListMarker, removeListMarker } from './listMarkers';
+import { hasLetter, isRoleHeading, isRoleText, isTitleText, isTrueForMost } from './cellPatterns';
+import { classifyTitle, isNameTitle } from './headerTitles';
+import { hasListMarker, removeListMarker, removeTrailingEmoji } from './listMarkers';
 import {
   MAX_SOURCE_ROW_COUNT,
   removeInvisibleCharacters,
   truncateCell,
   type SourceRow,
 } from './sourceRows';
-import { splitTrailingAmount, splitTypedLine, type LineStyle } from './typedLine';
+import { detectLineStyle, splitTypedLine } from './typedLine';
 
 /** What WhatsApp puts before each copied message: "[08/01, 10:32] Priya: ". */
 const CHAT_PREFIX_PATTERN = /^(\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+, \d+:\d\d[^-]*-) [^:]+:\s*/;
 const UNPUNCTUATED_NUMBER_PATTERN = /^(#?\d{1,4})\s+(?=[^\s.):–-])/;
 const MIN_INLINE_NAME_COUNT = 3;
-const MAX_ROLE_COUNT = 12;
+const STYLE_SAMPLE_LINE_COUNT = 200;
 
 interface Line {
   lineNumber: number;
@@ -29,7 +22,7 @@ interface Line {
 
 /** Removes chat formatting, and the quotes that a spreadsheet puts around a cell with a comma. */
 function normalizeLine(line: string): string {
-  return truncateCell(line)
+  return removeTrailingEmoji(truncateCell(line))
     .replace(CHAT_PREFIX_PATTERN, '')
     .replace(/\*+(\S[^*]*)\*+/g, '$1')
     .replace(/^"(.*)"$/, (_match, cell: string) => cell.replaceAll('""', '"'))
@@ -40,7 +33,7 @@ function normalizeLine(line: string): string {
 function splitInlineNames(lines: Line[]): Line[] {
   const [line] = lines;
   if (!line || lines.length > 1) return lines;
-  const names = line.text.split(/[,;]/).map(name => name.trim());
+  const names = line.text.split(/[,;]|\s(?=\d+[.)]\s)/).map(name => removeListMarker(name.trim()));
   const isNameList =
     names.length >= MIN_INLINE_NAME_COUNT &&
     !names.some(name => /\d/.test(name) || isRoleText(name));
@@ -67,17 +60,17 @@ function splitLines(text: string): Line[] {
   );
 }
 
-function detectLineStyle(entries: string[]): LineStyle {
-  const textsBeforeAmount = entries.flatMap(entry => splitTrailingAmount(entry)?.[0] ?? []);
-  const textsAfterComma = entries
-    .flatMap(entry => entry.split(', ')[1] ?? [])
-    .filter(text => !isAmountText(text));
-  return {
-    hasTrailingPrices:
-      textsBeforeAmount.length > entries.length / 2 && isMostlyDistinct(textsBeforeAmount),
-    hasRoleAfterComma:
-      new Set(textsAfterComma).size <= Math.min(textsAfterComma.length / 2, MAX_ROLE_COUNT),
-  };
+/** A header line of a one-column list counts as a title too. */
+function isTitleLine({ text }: Line): boolean {
+  return isTitleText(text) || isNameTitle(text) || classifyTitle(text) === 'team';
+}
+
+/** True if most entries have a number or a bullet. Lines without one are then not entries. */
+function detectMarkedList(lines: Line[]): boolean {
+  const entryLines = lines.filter(
+    line => hasListMarker(line.text) || !(isTitleLine(line) || isRoleText(line.text)),
+  );
+  return isTrueForMost(entryLines, line => hasListMarker(line.text));
 }
 
 /**
@@ -86,36 +79,36 @@ function detectLineStyle(entries: string[]): LineStyle {
  */
 export function parseTypedList(text: string): SourceRow[] {
   const lines = splitLines(text);
-  const isMarkedList = isTrueForMost(
-    lines.filter(
-      line => hasListMarker(line.text) || !(isTitleText(line.text) || isRoleText(line.text)),
-    ),
-    line => hasListMarker(line.text),
-  );
-  const firstEntryIndex = lines.findIndex(line =>
-    isMarkedList
-      ? hasListMarker(line.text) && !isTitleText(line.text)
-      : !isTitleText(line.text) && !classifyTitle(line.text),
+  const isMarkedList = detectMarkedList(lines);
+  const isRemark = (line: Line) =>
+    isMarkedList ? !hasListMarker(line.text) : line.text.endsWith(':');
+  const isNumbered = (line: Line) => isMarkedList && /^\d/.test(line.text);
+  const firstEntryIndex = lines.findIndex(
+    line => !isRemark(line) && (isNumbered(line) || !isTitleLine(line)),
   );
   const style = detectLineStyle(
-    lines.slice(firstEntryIndex).map(line => removeListMarker(line.text)),
+    lines
+      .slice(firstEntryIndex, firstEntryIndex + STYLE_SAMPLE_LINE_COUNT)
+      .map(line => removeListMarker(line.text)),
   );
 
   let headingRole = '';
-  return lines.map(({ lineNumber, text: lineText }, index) => {
-    const entry = removeListMarker(lineText);
-    if (isRoleText(entry) && !/^\d/.test(lineText)) {
+  return lines.map((line, index) => {
+    const { lineNumber } = line;
+    const entry = removeListMarker(line.text);
+    if (isRoleHeading(entry) || (isRemark(line) && isRoleText(entry))) {
       headingRole = entry.replace(/[\s:-]+$/, '');
       return { lineNumber, cells: [] };
     }
-    if (index < firstEntryIndex) return { lineNumber, cells: [entry], isTitle: true };
     if (!hasLetter(entry) && !/\d/.test(entry)) return { lineNumber, cells: [] };
 
-    const [name = '', role, ...numbers] = splitTypedLine(entry, style);
-    const row = { lineNumber, cells: [name || entry, role || headingRole, ...numbers] };
-    const isRemark = isMarkedList ? !hasListMarker(lineText) : lineText.endsWith(':');
-    return isRemark
-      ? { ...row, problem: 'This looks like a heading or a remark, not an entry' }
-      : row;
+    const [name, role = '', ...numbers] = splitTypedLine(entry, style);
+    if (index < firstEntryIndex && !isRoleText(role))
+      return { lineNumber, cells: [entry], isTitle: true };
+    return {
+      lineNumber,
+      cells: [name || entry, role || headingRole, ...numbers],
+      problem: isRemark(line) ? 'This looks like a heading or a remark, not an entry' : undefined,
+    };
   });
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { clsx } from 'clsx';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +8,7 @@ import type { ImportProblem, PreviewLot } from '../../../domain/import/preview';
 import type { AmountUnit } from '../../../domain/schemas/auction';
 import { StateMessage } from '../../components/Feedback/StateMessage';
 import { SegmentedTabs } from '../../components/Input/SegmentedTabs';
-import { Divider } from '../../components/Layout/Card';
+import { CardRow } from '../../components/Layout/CardRow';
 import { PreviewLotRow, ProblemRow } from './PreviewRows';
 import type { PreviewState } from './useImportPreview';
 
@@ -71,24 +70,19 @@ export function PreviewList({ preview, defaultBasePrice, unit, header }: Preview
       }
       ListEmptyComponent={<StateMessage {...EMPTY_STATES[tab]} />}
       renderItem={({ item, index }) => (
-        <View
-          className={clsx(
-            'mx-gutter border-x border-border bg-surface px-4',
-            index === 0 && 'rounded-t-card border-t',
-            index === items.length - 1 && 'rounded-b-card border-b',
-          )}
-        >
-          {index > 0 && <Divider />}
-          {'message' in item ? (
-            <ProblemRow problem={item} />
-          ) : (
-            <PreviewLotRow
-              lot={item}
-              defaultBasePrice={defaultBasePrice}
-              unit={unit}
-              repeatNote={repeatNotes.get(item)}
-            />
-          )}
+        <View className="px-gutter">
+          <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+            {'message' in item ? (
+              <ProblemRow problem={item} />
+            ) : (
+              <PreviewLotRow
+                lot={item}
+                defaultBasePrice={defaultBasePrice}
+                unit={unit}
+                repeatNote={repeatNotes.get(item)}
+              />
+            )}
+          </CardRow>
         </View>
       )}
     />

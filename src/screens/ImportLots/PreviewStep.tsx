@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm, useWatch } from 'react-hook-form';
@@ -12,6 +11,7 @@ import type { LotDetails } from '../../../domain/schemas/lot';
 import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { Banner } from '../../components/Feedback/Banner';
+import { getDefaultBasePrice } from '../../components/HostTools/lotForm';
 import { AmountField } from '../../components/Input/AmountField';
 import { FieldError } from '../../components/Input/FieldError';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Layout/Screen';
@@ -21,17 +21,11 @@ import { usePaneCount } from '../../hooks/usePaneCount';
 import { buildMappingFields } from './mappingFields';
 import { MappingPanel } from './MappingPanel';
 import { PreviewList } from './PreviewList';
-import { useImportPreview, type PreviewState } from './useImportPreview';
+import { describeAssumptions, describeOutcome } from './previewWording';
+import { useImportPreview } from './useImportPreview';
 import type { LoadedList } from './useListSource';
 
 const formSchema = z.object({ defaultBasePrice: amountTextSchema });
-
-function describeOutcome({ problems, repeatNotes }: PreviewState): string {
-  return compact([
-    problems.length > 0 && `${formatCount(problems.length, 'problem row')} left out`,
-    repeatNotes.size > 0 && `${formatCount(repeatNotes.size, 'repeat')} kept`,
-  ]).join(' · ');
-}
 
 interface PreviewStepProps {
   auction: Auction;
@@ -48,7 +42,7 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: { defaultBasePrice: String(auction.minPendingBasePrice || auction.increment) },
+    defaultValues: { defaultBasePrice: String(getDefaultBasePrice(auction, preview.existingLots)) },
   });
   const defaultPriceText = useWatch({ control, name: 'defaultBasePrice' });
   const outcome = describeOutcome(preview);
@@ -67,6 +61,11 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
           returnKeyType="done"
         />
       </MappingPanel>
+      {describeAssumptions(preview).map(text => (
+        <AppText key={text} variant="caption" tone="textSubtle" numberOfLines={3}>
+          {text}
+        </AppText>
+      ))}
     </>
   );
 

@@ -17,16 +17,16 @@ import { selectLots } from '../../store/selectors/auctionSelectors';
 export function useImportPreview({ id: auctionId, format }: Auction, sheets: ListSheets) {
   const currentLots = useAuctionSelector(selectLots, auctionId);
   // Captured once, so that the added lots do not flag themselves while the screen closes.
-  const [existingLabels] = useState(() => currentLots.map(lot => lot.label));
+  const [existingLots] = useState(currentLots);
   const [sheet, setSheet] = useState(() => detectSheet(sheets));
   const [mapping, setMapping] = useState(() => detectMapping(sheet.table, format));
 
   const columns = useMemo(() => describeColumns(sheet.table), [sheet]);
-  const { lots, problems } = useMemo(() => buildPreview(sheet.table, mapping), [sheet, mapping]);
-  const repeatNotes = useMemo(
-    () => findRepeatedNames(lots, existingLabels),
-    [lots, existingLabels],
+  const { lots, problems, fallbackNameColumns } = useMemo(
+    () => buildPreview(sheet.table, mapping),
+    [sheet, mapping],
   );
+  const repeatNotes = useMemo(() => findRepeatedNames(lots, existingLots), [lots, existingLots]);
 
   return {
     sheets,
@@ -36,7 +36,9 @@ export function useImportPreview({ id: auctionId, format }: Auction, sheets: Lis
     lots,
     problems,
     repeatNotes,
-    limitMessage: getLotLimitMessage(lots.length, existingLabels.length, format),
+    fallbackNameColumns,
+    existingLots,
+    limitMessage: getLotLimitMessage(lots.length, existingLots.length, format),
     selectSheet(newSheet: ListSheet) {
       setSheet(newSheet);
       setMapping(detectMapping(newSheet.table, format));

@@ -1,0 +1,147 @@
+import { range } from 'es-toolkit';
+import type { Page } from 'playwright-core';
+import { setNetworkAvailable } from '../../browser/openPreview';
+import type { AuctionFixture } from '../../fixtures/auctionFixtures';
+import { getPlayerName } from '../../fixtures/sampleNames';
+import { seedAuction } from '../../seed/seedAuction';
+import { seedUser } from '../../seed/seedUser';
+import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+
+const ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper'];
+const SIGN_UP_FORM = [
+  'Office Premier League sign-ups',
+  'Full Name,Mobile,What do you play as?,Base price (lakh)',
+  'Venkatanarasimharajuvaripeta Subramanyam,0000000001,All-rounder,11050',
+  'रोहन वर्मा,0000000002,Wicket-keeper,75',
+  'عمر الحداد,0000000003,Fast bowler,',
+  'Tom Whitfield,0000000004,Spinner,Retained',
+  ',0000000005,Batter,20',
+  'Priya Nair,0000000006,Batter,20 to 30',
+  ...range(90).map(index => `${getPlayerName(index % 89)},,${ROLES[index % ROLES.length]},20`),
+].join('\n');
+
+const PORTRAIT_SVG = `<rect width="40" height="40" fill="#2E7D6B"/><ellipse cx="20" cy="42" rx="16" ry="14" fill="#F2F2F2"/>
+  <circle cx="20" cy="18" r="9" fill="#C68A5E"/><path d="M11 16a9 9 0 0 1 18 0h5v1H11z" fill="#14284B"/>`;
+const LOGO_SVG = `<rect width="40" height="40" fill="#14284B"/>
+  <path d="M20 7l4 9 9 1-7 6 2 10-8-5-8 5 2-10-7-6 9-1z" fill="#FFD34D"/>`;
+
+async function openSetup({ openApp }: SceneContext, fixture: AuctionFixture = {}) {
+  const host = await seedUser({ plan: 'pro' });
+  await seedAuction({ host, status: 'draft', ...fixture });
+  const page = await openApp(host);
+  await clickButton(page, /Office Premier League/);
+  return page;
+}
+
+async function openImport(context: SceneContext, fixture?: AuctionFixture) {
+  const page = await openSetup(context, fixture);
+  await clickTab(page, /Lots/);
+  await clickButton(page, 'Import list');
+  return page;
+}
+
+async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
+}
+
+function chooseList(page: Page, name: string, text: string) {
+  return chooseFile(page, 'Choose a file', {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
+}
+
+async function renderPng({ browser }: SceneContext, svgContent: string) {
+  const page = await browser.newPage({ viewport: { width: 800, height: 800 } });
+  await page.setContent(`<body style="margin:0"><svg viewBox="0 0 40 40">${svgContent}</svg>`);
+  return { name: 'image.png', mimeType: 'image/png', buffer: await page.screenshot() };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'import-file',
+    devices: ALL_DEVICES,
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openImport(context, {
+        settings: { unit: 'INR' },
+        lots: [{ basePrice: 2_000_000 }],
+      });
+      await captureState(page, 'empty');
+      await chooseList(page, 'Sign-ups 2027.csv', SIGN_UP_FORM);
+      await captureState(page, 'preview');
+      if (context.device !== 'phone') return;
+      await clickTab(page, /Repeats/);
+      await captureState(page, 'repeats');
+      await clickTab(page, /Problems/);
+      await captureState(page, 'problems');
+      await clickButton(page, /^Role:/);
+      await captureState(page, 'columns');
+    },
+  },
+  {
+    name: 'import-states',
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openImport(context, { lots: [] });
+      await chooseList(
+        page,
+        'Everyone.csv',
+        range(5200)
+          .map(index => `Player ${index}`)
+          .join('\n'),
+      );
+      await page.getByText(/can have up to/).waitFor();
+      await captureState(page, 'over-limit');
+      await clickButton(page, 'Change list');
+      await page
+        .getByLabel(/Or type/)
+        .fill('1. Arjun - Batter - 24\n2. Sam - Bowler - 31\n3. Lucía');
+      await chooseList(page, 'Players.pdf', '');
+      await captureState(page, 'refused');
+      await clickButton(page, 'Check list');
+      await captureState(page, 'uncertain-price');
+      await clickButton(page, 'Back');
+      await captureState(page, 'discard');
+      await clickButton(page, 'Keep editing');
+      await clickButton(page, 'Add 3 players');
+      await captureState(page, 'added');
+    },
+  },
+  {
+    name: 'images',
+    async runScene(context) {
+      const { captureState } = context;
+      const [logo, portrait] = [
+        await renderPng(context, LOGO_SVG),
+        await renderPng(context, PORTRAIT_SVG),
+      ];
+      const page = await openSetup(context);
+      await clickButton(page, /Harbour Hawks/);
+      await clickButton(page, /^Edit team/);
+      await captureState(page, 'no-logo');
+      await chooseFile(page, 'Add logo', logo);
+      await page.getByRole('button', { name: 'Remove logo' }).waitFor();
+      await captureState(page, 'logo');
+      await clickButton(page, 'Close');
+      await clickTab(page, /Lots/);
+      await clickButton(page, /^Arjun Mehta,/);
+      await clickButton(page, 'Edit player');
+      await chooseFile(page, 'Add photo', portrait);
+      await clickButton(page, 'Remove photo');
+      await captureState(page, 'remove-photo');
+      await clickButton(page, 'Keep');
+      await setNetworkAvailable(page, false);
+      await captureState(page, 'offline');
+    },
+  },
+];
