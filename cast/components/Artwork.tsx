@@ -42,10 +42,10 @@ export function BrandMark() {
 export function LotAvatar({ lot }: { lot: Pick<CastLot, 'label' | 'imageId'> }) {
   return (
     <div class="tile lot-avatar" aria-hidden>
-      <StoredImage imageId={lot.imageId} />
       <svg viewBox="0 0 40 40">
         <Initials name={lot.label} />
       </svg>
+      <StoredImage imageId={lot.imageId} />
     </div>
   );
 }
@@ -53,12 +53,12 @@ export function LotAvatar({ lot }: { lot: Pick<CastLot, 'label' | 'imageId'> }) 
 export function TeamShield({ team }: { team: CastTeam }) {
   return (
     <div class="shield" style={getAccentStyle(team)} aria-hidden>
-      <StoredImage imageId={team.imageId} />
       <svg viewBox={SHIELD_VIEW_BOX}>
         <path class="shield-outline" d={SHIELD_OUTLINE_PATH} />
         <path d={SHIELD_SHADE_PATH} opacity={0.12} />
         <Initials name={team.name} />
       </svg>
+      <StoredImage imageId={team.imageId} />
     </div>
   );
 }

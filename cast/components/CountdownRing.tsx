@@ -56,7 +56,7 @@ export function CountdownRing({ view }: { view: CastAuction }) {
   }
   if (remainingMs === null) {
     return (
-      <Ring tone="normal" fraction={fraction} caption="The host calls it">
+      <Ring tone="normal" fraction={fraction} caption="Bidding open">
         <Gavel />
       </Ring>
     );

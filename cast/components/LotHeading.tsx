@@ -11,7 +11,7 @@ export function LotHeading({ view, lot }: { view: CastAuction; lot: CastLot }) {
   const randomNumber = useNumberDraw(isDrawn, getLotCount(view));
   const isDrawing = randomNumber !== null;
   return (
-    <div class="lot-heading">
+    <div class="lot-heading" data-format={view.format}>
       <LotAvatar lot={isDrawing ? { label: String(randomNumber), imageId: null } : lot} />
       <div class="lot-heading-text">
         <FittedText

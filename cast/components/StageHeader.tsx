@@ -1,6 +1,7 @@
 import type { ComponentChildren } from 'preact';
 import type { StartedCastView } from '../../domain/schemas/castView';
 import { BrandMark } from './Artwork';
+import { FittedText } from './FittedText';
 
 const STATUS_LABELS: Record<StartedCastView['status'], string> = {
   live: 'Live',
@@ -18,9 +19,9 @@ export function StageHeader({ view, children }: StageHeaderProps) {
   return (
     <header class="stage-header">
       <BrandMark />
-      <h1 class="display-text single-line" dir="auto">
-        {view.name}
-      </h1>
+      <div role="heading" aria-level={1}>
+        <FittedText className="auction-name display-text" text={view.name} />
+      </div>
       <span class="badge" data-status={view.status}>
         {STATUS_LABELS[view.status]}
       </span>

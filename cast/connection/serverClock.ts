@@ -5,21 +5,17 @@ import { fetchResource, runUntilSuccess } from './requests';
 
 const SYNCHRONIZATION_INTERVAL_MS = 60_000;
 
-/** Relative to the monotonic clock, so the display's date and any change to it have no effect. */
-let offsetMs = performance.timeOrigin;
+let offsetMs = 0;
 
 export function getServerNow(): number {
-  return performance.now() + offsetMs;
+  return Date.now() + offsetMs;
 }
 
 export async function synchronizeClock(): Promise<void> {
-  offsetMs = await measureClockOffset(
-    () => performance.now(),
-    () => fetchResource('time', timestampSchema),
-  );
+  offsetMs = await measureClockOffset(Date.now, () => fetchResource('time', timestampSchema));
 }
 
-/** The monotonic clock stops while some computers sleep. */
+/** A television may set its own clock some time after it starts. */
 export async function keepClockSynchronized(signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
     await delay(SYNCHRONIZATION_INTERVAL_MS);

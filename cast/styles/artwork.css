@@ -1,6 +1,7 @@
 /* Each use sets --size. */
 .tile,
 .shield {
+  position: relative;
   display: flex;
   flex: none;
   align-items: center;
@@ -45,14 +46,14 @@
 }
 
 .stored-image {
+  position: absolute;
+  background: rgb(var(--text));
   object-fit: cover;
 }
 
 .shield .stored-image {
-  border: calc(var(--size) * 0.06) solid rgb(var(--accent));
+  top: 12%;
+  width: 70%;
+  height: 70%;
   border-radius: 50%;
-}
-
-.stored-image:not([hidden]) + svg {
-  display: none;
 }

@@ -14,7 +14,8 @@
   gap: 22px;
 }
 
-.stage-header h1 {
+.auction-name {
+  height: 72px;
   font-size: 58px;
 }
 

@@ -14,6 +14,10 @@
   animation: slide-up 0.5s;
 }
 
+.lot-heading[data-format='number'] svg {
+  transform: scale(1.5);
+}
+
 .lot-heading-text {
   flex: 1;
 }
@@ -140,6 +144,7 @@
 }
 
 .countdown-value {
+  z-index: 1;
   display: flex;
   font-size: 140px;
 }
@@ -156,7 +161,7 @@
 
 .countdown-caption {
   color: rgb(var(--accent));
-  font-size: 42px;
+  font-size: 39px;
   white-space: nowrap;
 }
 

@@ -9,6 +9,7 @@
   color: rgb(var(--text-subtle));
   font-size: 44px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .message-screen .label {

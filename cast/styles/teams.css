@@ -106,7 +106,7 @@
 
 .team-board[data-density='spacious'] .team-budget {
   margin-bottom: 8px;
-  font-size: 1.75em;
+  font-size: 1.9em;
   text-align: left;
 }
 
@@ -140,8 +140,10 @@
 }
 
 .team-board[data-density='two-columns'] .team-row {
-  padding: 0 14px 0 10px;
-  border-radius: 16px;
+  position: relative;
+  padding: 0 14px 5px 10px;
+  overflow: hidden;
+  border-radius: 12px;
   line-height: 1.15;
 }
 
@@ -152,6 +154,8 @@
 }
 
 .team-board[data-density='two-columns'] .team-bar {
-  height: 4px;
-  margin-top: 2px;
+  position: absolute;
+  inset: auto 0 0;
+  grid-area: auto;
+  height: 5px;
 }

@@ -31,7 +31,8 @@ export async function seedCastAuction(fixture: AuctionFixture = {}) {
     await callAsHost('submitOps', { queueId: randomUUID(), ops });
   }
 
-  async function attachImage(owner: ImageOwner, data: string): Promise<string> {
+  async function attachImage(owner: ImageOwner, file: Buffer): Promise<string> {
+    const data = file.toString('base64');
     const changes = uploadImageContract.output.parse(
       await callAsHost('uploadImage', { owner, data }),
     );

@@ -4,10 +4,14 @@ import QRCode from 'react-native-qrcode-svg';
 import { enqueueToast } from '../../components/Feedback/toasts';
 import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
+import { usePaneCount } from '../../hooks/usePaneCount';
 import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../theme/tokens';
 
-export function CastAddressCard({ url, qrCodeSize }: { url: string; qrCodeSize: number }) {
+const QR_CODE_SIZES_BY_PANE_COUNT = { 1: 140, 2: 200, 3: 240 };
+
+export function CastAddressCard({ url }: { url: string }) {
+  const qrCodeSize = QR_CODE_SIZES_BY_PANE_COUNT[usePaneCount()];
   const { share } = useServices();
 
   function copyUrl() {
@@ -16,7 +20,7 @@ export function CastAddressCard({ url, qrCodeSize }: { url: string; qrCodeSize: 
   }
 
   return (
-    <Card className="items-center gap-3 p-4">
+    <Card className="grow items-center justify-center gap-3 p-4">
       <View
         accessible
         role="img"

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { clsx } from 'clsx';
 import Share from 'lucide-react-native/icons/share';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { Banner } from '../../components/Feedback/Banner';
@@ -17,12 +16,29 @@ import { CastPreview } from './CastPreview';
 import { LinkSettings } from './LinkSettings';
 import { MIRRORING_GUIDES, MirrorSheet } from './MirrorSheet';
 
+function Panes({
+  preview,
+  address,
+  settings,
+}: Record<'preview' | 'address' | 'settings', ReactNode>) {
+  const isWide = usePaneCount() === 3;
+  return (
+    <View className="flex-row gap-4">
+      <View className="flex-[2] gap-3">
+        {preview}
+        {!isWide && address}
+        {settings}
+      </View>
+      {isWide && <View className="flex-1">{address}</View>}
+    </View>
+  );
+}
+
 /** The preview and the address, with the ways to get them onto a display. */
 export function CastDetails({ auctionId, url }: { auctionId: string; url: string }) {
   const navigation = useNavigation();
   const { crashReporter, routePicker, share } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const paneCount = usePaneCount();
   const [isMirrorSheetOpen, setIsMirrorSheetOpen] = useState(false);
   const mirroringGuide = MIRRORING_GUIDES[routePicker.kind];
 
@@ -49,28 +65,23 @@ export function CastDetails({ auctionId, url }: { auctionId: string; url: string
             message="The big screen catches up with your changes when you reconnect."
           />
         )}
-        <View className={clsx('gap-3', paneCount === 3 && 'flex-row items-start')}>
-          <View className={clsx(paneCount === 3 && 'flex-[2]')}>
-            <CastPreview url={url} onFullScreen={openFullScreen} />
-          </View>
-          <View className={clsx('gap-3', paneCount === 3 && 'flex-1')}>
-            <CastAddressCard url={url} qrCodeSize={paneCount === 1 ? 132 : 180} />
-            <LinkSettings auctionId={auctionId} isOnline={isOnline} />
-          </View>
-        </View>
+        <Panes
+          preview={<CastPreview url={url} onFullScreen={openFullScreen} />}
+          address={<CastAddressCard url={url} />}
+          settings={<LinkSettings auctionId={auctionId} isOnline={isOnline} />}
+        />
       </ScreenBody>
       <ScreenFooter>
         <View className="flex-row flex-wrap gap-2.5">
           <ActionButton
-            label="Share"
-            accessibilityLabel="Share link"
+            label="Share link"
             icon={Share}
             variant="secondary"
             className="grow"
             onPress={shareUrl}
           />
           <ActionButton
-            label={mirroringGuide.title}
+            label={mirroringGuide.name}
             icon={mirroringGuide.icon}
             className="grow"
             onPress={() => setIsMirrorSheetOpen(true)}

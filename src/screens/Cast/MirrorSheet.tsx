@@ -12,7 +12,7 @@ const FULL_SCREEN_STEP = 'Come back here and tap Show full screen.';
 
 export const MIRRORING_GUIDES = {
   airPlay: {
-    title: 'AirPlay or mirror',
+    name: 'AirPlay',
     icon: Airplay,
     pickerLabel: 'Choose an AirPlay device',
     steps: [
@@ -22,7 +22,7 @@ export const MIRRORING_GUIDES = {
     ],
   },
   castSettings: {
-    title: 'Cast or mirror',
+    name: 'Cast',
     icon: Cast,
     pickerLabel: 'Open cast settings',
     steps: [
@@ -35,7 +35,7 @@ export const MIRRORING_GUIDES = {
 
 export function MirrorSheet({ onFullScreen, onClose }: { onFullScreen(): void; onClose(): void }) {
   const { crashReporter, routePicker } = useServices();
-  const { title, icon, pickerLabel, steps } = MIRRORING_GUIDES[routePicker.kind];
+  const { name, icon, pickerLabel, steps } = MIRRORING_GUIDES[routePicker.kind];
 
   function openPicker() {
     routePicker.openPicker().catch(error => {
@@ -47,7 +47,7 @@ export function MirrorSheet({ onFullScreen, onClose }: { onFullScreen(): void; o
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={`${name} or mirror`} onClose={onClose}>
       {steps.map((step, index) => (
         <View key={step} className="flex-row items-center gap-3">
           <View className="h-9 w-9 items-center justify-center rounded-full bg-action/20">
