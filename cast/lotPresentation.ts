@@ -1,17 +1,8 @@
+import { getLotRoundKey } from '../domain/lotText';
 import type { CastAuction, CastLot } from '../domain/schemas/castView';
-import type { AuctionFormat } from '../domain/schemas/lot';
 import type { SoundName } from '../domain/sounds';
 
 const RESULT_DURATION_MS = 15_000;
-
-export function formatLotTitle(label: string, format: AuctionFormat): string {
-  return format === 'number' ? `Number ${label}` : label;
-}
-
-/** Differs for each time that a lot is offered. */
-export function getOfferKey(lot: CastLot): string {
-  return `${lot.id}/${lot.round}`;
-}
 
 /** The open lot, or the lot whose result is still showing. Null between lots. */
 export function getDisplayedLot({ latestLot }: CastAuction, now: number): CastLot | null {
@@ -24,11 +15,12 @@ export function getDisplayedLot({ latestLot }: CastAuction, now: number): CastLo
 export function getChangeSound(previous: CastAuction, current: CastAuction): SoundName | null {
   const lot = current.latestLot;
   if (!lot || lot.status === 'pending' || previous.status === 'completed') return null;
-  const isSameOffer = previous.latestLot && getOfferKey(previous.latestLot) === getOfferKey(lot);
+  const isSameRound =
+    previous.latestLot && getLotRoundKey(previous.latestLot) === getLotRoundKey(lot);
   if (lot.status !== 'open') {
-    return isSameOffer && previous.latestLot?.status === lot.status ? null : lot.status;
+    return isSameRound && previous.latestLot?.status === lot.status ? null : lot.status;
   }
-  if (!isSameOffer) return current.format === 'number' ? 'draw' : null;
+  if (!isSameRound) return current.format === 'number' ? 'draw' : null;
   const isRaised = (current.topBid?.amount ?? -1) > (previous.topBid?.amount ?? -1);
   return isRaised ? 'bid' : null;
 }

@@ -11,7 +11,7 @@ import {
   type StartedCastView,
 } from './schemas/castView';
 
-export const CAST_RETENTION_MS = 24 * 60 * 60_000;
+const CAST_RETENTION_MS = 24 * 60 * 60_000;
 
 function getCastExpiry({ endedAt }: Auction): number | null {
   return endedAt === null ? null : endedAt + CAST_RETENTION_MS;

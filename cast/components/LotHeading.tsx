@@ -1,8 +1,8 @@
 import { formatAuctionAmount } from '../../domain/amountFormat';
 import { getLotCount } from '../../domain/auctionState';
+import { getLotTitle } from '../../domain/lotText';
 import type { CastAuction, CastLot } from '../../domain/schemas/castView';
 import { useNumberDraw } from '../hooks/useNumberDraw';
-import { formatLotTitle } from '../lotPresentation';
 import { LotAvatar } from './Artwork';
 import { FittedText } from './FittedText';
 
@@ -16,7 +16,7 @@ export function LotHeading({ view, lot }: { view: CastAuction; lot: CastLot }) {
       <div class="lot-heading-text">
         <FittedText
           className="lot-name display-text"
-          text={isDrawing ? 'Drawing…' : formatLotTitle(lot.label, view.format)}
+          text={isDrawing ? 'Drawing…' : getLotTitle(lot)}
         />
         <p class="lot-details">
           {lot.role !== null && (

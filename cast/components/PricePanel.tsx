@@ -7,7 +7,7 @@ import { FittedText } from './FittedText';
 interface PricePanelProps {
   label: string;
   /** Follows the label. */
-  note?: string;
+  note: string | null;
   amount: string;
   /** The team that offers or paid the amount. */
   team: CastTeam | undefined;
@@ -23,7 +23,7 @@ export function PricePanel({ label, note, amount, team, emptyMessage, children }
       <section class="price" aria-label={label} aria-live="polite">
         <header>
           <h2 class="label">{label}</h2>
-          {note !== undefined && <span class="price-note">{note}</span>}
+          {note !== null && <span class="price-note single-line">{note}</span>}
         </header>
         {/* The key restarts the animation for each new amount. */}
         <FittedText key={amount} className="price-amount amount" text={amount} />

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { formatAuctionAmount } from '../../domain/amountFormat';
+import { formatPriceRatio } from '../../domain/lotText';
 import type { CastAuction, CastLot, CastTeam } from '../../domain/schemas/castView';
 import { PricePanel } from './PricePanel';
 
@@ -32,6 +33,7 @@ export function ResultPanel({ view, lot, buyer }: ResultPanelProps) {
   return (
     <PricePanel
       label={isSold ? 'Sold for' : 'Base price'}
+      note={formatPriceRatio(lot)}
       amount={formatAuctionAmount(lot.soldPrice ?? lot.basePrice, view.unit)}
       team={buyer}
       emptyMessage="No buyer this round"

@@ -1,6 +1,6 @@
 import { formatAuctionAmount } from '../../domain/amountFormat';
+import { getLotTitle } from '../../domain/lotText';
 import type { CastSale, StartedCastView } from '../../domain/schemas/castView';
-import { formatLotTitle } from '../lotPresentation';
 import { TeamShield } from './Artwork';
 
 interface SalesStripProps {
@@ -23,7 +23,7 @@ export function SalesStrip({ title, emptyMessage, view, sales }: SalesStripProps
             <li key={sale.id}>
               {team && <TeamShield team={team} />}
               <span class="single-line" dir="auto">
-                {formatLotTitle(sale.label, view.format)}
+                {getLotTitle(sale)}
               </span>
               <span class="amount">{formatAuctionAmount(sale.soldPrice, view.unit)}</span>
             </li>

@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { useMemo } from 'preact/hooks';
 import { formatAuctionAmount } from '../../domain/amountFormat';
 import { sortByOrder } from '../../domain/auctionState';
+import { getLotTitle } from '../../domain/lotText';
 import type { CastSale, StartedCastView } from '../../domain/schemas/castView';
 import { FORMAT_WORDING, formatCount } from '../../domain/wording';
 import { TeamShield } from '../components/Artwork';
@@ -9,7 +10,6 @@ import { SalesStrip } from '../components/SalesStrip';
 import { StageHeader } from '../components/StageHeader';
 import { usePageRotation } from '../hooks/usePageRotation';
 import { useSales } from '../hooks/useSales';
-import { formatLotTitle } from '../lotPresentation';
 import { paginateSquads, type SquadPart } from '../pagination';
 import { getAccentStyle } from '../theme';
 import { MessageScreen } from './MessageScreen';
@@ -32,7 +32,7 @@ function SquadCard({ view, part }: { view: StartedCastView; part: SquadPart }) {
         {sales.map(sale => (
           <li key={sale.id}>
             <span class="single-line" dir="auto">
-              {formatLotTitle(sale.label, view.format)}
+              {getLotTitle(sale)}
             </span>
             <span class="amount">{formatAuctionAmount(sale.soldPrice, view.unit)}</span>
           </li>

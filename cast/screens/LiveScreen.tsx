@@ -1,4 +1,5 @@
 import { formatAuctionAmount } from '../../domain/amountFormat';
+import { getLotRoundKey } from '../../domain/lotText';
 import type { CastAuction, CastTeam, StartedCastView } from '../../domain/schemas/castView';
 import { formatLotProgress } from '../../domain/wording';
 import { CountdownRing } from '../components/CountdownRing';
@@ -11,14 +12,14 @@ import { StageHeader } from '../components/StageHeader';
 import { TeamBoard } from '../components/TeamBoard';
 import { useClockValue } from '../hooks/useClockValue';
 import { useSales } from '../hooks/useSales';
-import { getDisplayedLot, getOfferKey } from '../lotPresentation';
+import { getDisplayedLot } from '../lotPresentation';
 
 function BiddingPanel({ view, leader }: { view: CastAuction; leader: CastTeam | undefined }) {
   const { topBid, minBid, unit } = view;
   return (
     <PricePanel
       label={topBid ? 'Top bid' : 'Opening bid'}
-      note={topBid ? `Next ${formatAuctionAmount(minBid, unit)}` : undefined}
+      note={topBid ? `Next ${formatAuctionAmount(minBid, unit)}` : null}
       amount={formatAuctionAmount(topBid?.amount ?? minBid, unit)}
       team={leader}
       emptyMessage="No bids yet"
@@ -38,7 +39,7 @@ export function LiveScreen({ view }: { view: StartedCastView }) {
       <StageHeader view={view}>{formatLotProgress(view)}</StageHeader>
       <div class="live-columns">
         {lot ? (
-          <div key={getOfferKey(lot)} class="lot-stage">
+          <div key={getLotRoundKey(lot)} class="lot-stage">
             <LotHeading view={view} lot={lot} />
             {lot.status === 'open' ? (
               <BiddingPanel view={view} leader={team} />

@@ -72,7 +72,6 @@
   border-left: 2px solid rgb(var(--text) / 0.2);
   color: rgb(var(--text-subtle));
   font-size: 30px;
-  white-space: nowrap;
 }
 
 .price-amount {

@@ -3,7 +3,7 @@ import { castTokenSchema } from '../schemas/castView';
 import { idSchema } from '../schemas/primitives';
 
 const castAddressSchema = z.object({ baseUrl: z.string(), token: castTokenSchema });
-export type CastAddress = z.infer<typeof castAddressSchema>;
+type CastAddress = z.infer<typeof castAddressSchema>;
 
 /** Returns the auction's cast address, and creates it on the first call. */
 export const issueCastUrlContract = {

@@ -23,7 +23,7 @@ export const castTeamSchema = teamSchema.pick({
 });
 export type CastTeam = z.infer<typeof castTeamSchema>;
 
-const castLotSchema = lotSchema.omit({ auctionId: true, kind: true, order: true });
+const castLotSchema = lotSchema.omit({ auctionId: true, order: true });
 export type CastLot = z.infer<typeof castLotSchema>;
 
 /** The part of the view that derives from the auction document. Parsing drops every other field. */
@@ -67,7 +67,7 @@ export type CastView = z.infer<typeof castViewSchema>;
 /** Sold lots, newest first. */
 export const castSalesSchema = z.array(
   lotSchema
-    .pick({ id: true, label: true })
+    .pick({ id: true, kind: true, label: true })
     .extend({ soldToTeamId: idSchema, soldPrice: amountSchema }),
 );
 export type CastSale = z.infer<typeof castSalesSchema>[number];
