@@ -5,14 +5,14 @@ import type { Team } from '../../domain/schemas/team';
 
 /** Below this level of interest, a rival does not bid even the base price. */
 const MIN_INTEREST = 0.25;
-/** At full interest, a rival pays this multiple of what it has left for each squad slot. */
-const MAX_SLOT_BUDGET_MULTIPLE = 2.5;
+/** At full interest, a rival adds this multiple of its budget per free slot to the base price. */
+const MAX_SLOT_BUDGET_MULTIPLE = 1.5;
 
 function getValuation(team: Team, basePrice: number, interest: number): number {
   if (interest < MIN_INTEREST) return 0;
   const slotBudget = getRemainingBudget(team) / (team.maxSquad - team.squadCount);
   // Squared, so that most lots go near the base price and a few start a contest.
-  return Math.max(basePrice, slotBudget * MAX_SLOT_BUDGET_MULTIPLE * interest ** 2);
+  return basePrice + slotBudget * MAX_SLOT_BUDGET_MULTIPLE * interest ** 2;
 }
 
 /** The valid bid or skip of `team` at `now`, if any. `interest` in the open lot is from 0 to 1. */
