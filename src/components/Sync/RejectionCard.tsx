@@ -14,6 +14,8 @@ import { AppText } from '../Text/AppText';
 import { describeRejectionGroup, type RejectionText } from './rejectionWording';
 
 const MAX_ATTEMPT_COUNT = 3;
+/** Keeps a sentence that starts with an Arabic or Hebrew name in reading order. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 interface RejectionCardProps {
   group: RejectionGroup;
@@ -63,7 +65,7 @@ export function RejectionCard({ group, onCorrect, onDismiss }: RejectionCardProp
       <View className="flex-row items-start gap-3">
         {lot && <LotAvatar lot={lot} />}
         <AppText tone="textSubtle" className="flex-1 text-left">
-          <AppText variant="bodyStrong">{`${outcome}:`}</AppText>
+          <AppText variant="bodyStrong">{`${LEFT_TO_RIGHT_MARK}${outcome}:`}</AppText>
           {` ${cause}`}
         </AppText>
       </View>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { formatCount } from '../../../domain/wording';
@@ -8,12 +9,14 @@ import { RejectionsSheet } from './RejectionsSheet';
 /** Opens the list of `groups`. Render it only while there are any. */
 export function RejectionsBanner({ groups }: { groups: RejectionGroup[] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // To the host, all the ops of one lot's sale are one change.
+  const changeCount = sumBy(groups, group => (group.lotId ? 1 : group.rejections.length));
   return (
     <>
       <Banner
         icon={TriangleAlert}
         tone="danger"
-        title={`${formatCount(groups.length, 'change')} didn't go through.`}
+        title={`${formatCount(changeCount, 'change')} didn't go through.`}
         message="Review"
         onPress={() => setIsSheetOpen(true)}
       />
