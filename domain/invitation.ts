@@ -1,5 +1,6 @@
 import { JOIN_CODE_LENGTH } from './limits';
 
+const LINK_PREFIX = 'gavelday://join/';
 const CODE_PATTERN = /\b\d{4}[\s-]?\d{4}\b/g;
 
 /** The digits of a typed or pasted code, also when a whole invitation was pasted. */
@@ -15,7 +16,12 @@ export function formatJoinCode(code: string): string {
 }
 
 export function getInvitationLink(code: string): string {
-  return `gavelday://join/${code}`;
+  return LINK_PREFIX + code;
+}
+
+/** The code in an invitation link, or null for any other URL. */
+export function parseInvitationLink(url: string): string | null {
+  return url.startsWith(LINK_PREFIX) ? extractJoinCode(url) : null;
 }
 
 export function formatInvitation(auctionName: string, code: string): string {

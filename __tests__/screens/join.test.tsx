@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
-import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+} from '../support/renderApp';
+import { createTestServices } from '../support/testServices';
 
 async function enterCode(code) {
   await renderSignedInApp(await seedUser());
@@ -43,4 +51,26 @@ test('still offers Watch when all teams are taken', async () => {
 
   expect(await screen.findByRole('alert', { name: /All teams taken/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Watch' })).toBeEnabled();
+});
+
+test('an invitation link that launches the app opens Join with its code after sign-in', async () => {
+  const { code } = await seedAuction();
+  Linking.getInitialURL.mockResolvedValue(`gavelday://join/${code}`);
+  renderApp(createTestServices(await seedUser()));
+
+  await pressButton('Continue with Apple');
+
+  expect(await screen.findByRole('radio', { name: /Harbour Hawks/ })).toBeEnabled();
+});
+
+test('an invitation link opens Join while the app is running', async () => {
+  const { code } = await seedAuction();
+  Linking.addEventListener.mockClear();
+  await renderSignedInApp(await seedUser());
+
+  for (const [, handleLink] of Linking.addEventListener.mock.calls) {
+    handleLink({ url: `gavelday://join/${code}` });
+  }
+
+  expect(await screen.findByRole('radio', { name: /Harbour Hawks/ })).toBeEnabled();
 });

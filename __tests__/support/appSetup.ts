@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -15,4 +16,5 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   // Firestore listeners update the store at any time, which `act` cannot enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  Linking.getInitialURL.mockResolvedValue(null);
 });
