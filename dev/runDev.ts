@@ -1,4 +1,5 @@
 import { DEV_EMULATOR_ADDRESS } from './emulators/emulatorAddress';
+import { runSchedules } from './emulators/runSchedules';
 import { startEmulators } from './emulators/startEmulators';
 import { requireFirebaseCli, requireFreePorts } from './prerequisites';
 import { runScript } from './runScript';
@@ -38,7 +39,7 @@ Gavelday is running. Ctrl-C stops it.
   Join codes          ${SCHEDULED_JOIN_CODE} (scheduled), ${LIVE_JOIN_CODE} (live)
 `);
   // The emulators' signal handler ends the process.
-  await new Promise(() => {});
+  await runSchedules();
 }
 
 runScript(main);
