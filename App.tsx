@@ -6,7 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './src/components/Feedback/toasts';
+import { InvitationLinkHandler } from './src/navigation/InvitationLinkHandler';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { AppErrorBoundary } from './src/screens/Failure/AppErrorBoundary';
 import type { Services } from './src/services/services';
 import { ServicesContext } from './src/services/ServicesContext';
 import { createAppStore } from './src/store/createAppStore';
@@ -23,11 +25,14 @@ export function App({ services }: { services: Services }) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar barStyle="light-content" />
-            <NavigationContainer theme={navigationTheme}>
-              <PortalProvider>
-                <RootNavigator />
-              </PortalProvider>
-            </NavigationContainer>
+            <AppErrorBoundary>
+              <NavigationContainer theme={navigationTheme}>
+                <PortalProvider>
+                  <RootNavigator />
+                </PortalProvider>
+                <InvitationLinkHandler />
+              </NavigationContainer>
+            </AppErrorBoundary>
             <ToastHost />
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -20,7 +20,7 @@ service cloud.firestore {
       function getClientFields() {
         return [
           'displayName', 'provider', 'pushToken',
-          'notifyStart', 'notifyKeyBids', 'notifyFinal', 'recentSearches'
+          'notifyStart', 'notifyKeyBids', 'notifyFinal', 'recentSearches', 'hiddenHosts'
         ];
       }
 
@@ -38,7 +38,9 @@ service cloud.firestore {
           && user.get('notifyStart', true) is bool
           && user.get('notifyKeyBids', true) is bool
           && user.get('notifyFinal', true) is bool
-          && isTextList(user.get('recentSearches', []), 10, 80);
+          && isTextList(user.get('recentSearches', []), 10, 80)
+          && isTextList(user.get('hiddenHosts', {}).keys(), 200, 128)
+          && isTextList(user.get('hiddenHosts', {}).values(), 200, 80);
       }
 
       allow get: if isUser(userId);
@@ -68,6 +70,11 @@ service cloud.firestore {
       match /{collectionId}/{documentId} {
         allow read: if collectionId in ['teams', 'lots', 'bids', 'participants', 'opResults']
           && isParticipant();
+      }
+
+      // No list: one query could download every image of the auction.
+      match /images/{imageId} {
+        allow get: if isParticipant();
       }
 
       match /private/access {
@@ -103,8 +110,20 @@ service cloud.firestore {
       }
     }
 
+    match /listings/{auctionId} {
+      allow read: if isSignedIn();
+    }
+
     match /{path=**}/participants/{participantId} {
       allow read: if isUser(resource.data.userId);
+    }
+
+    // The token is the credential, so the collection cannot be listed. A missing view is readable,
+    // which tells an open page that its link was revoked.
+    match /castViews/{token} {
+      allow get: if resource == null
+        || resource.data.expiresAt == null
+        || request.time.toMillis() < resource.data.expiresAt;
     }
 
     // This document does not exist. Reading it tells a device whether the server answers.

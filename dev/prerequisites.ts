@@ -11,7 +11,7 @@ const CHROMIUM_COMMANDS = [
 ];
 
 /** The path of the first of `commands` that is installed. */
-function requireProgram(commands: string[], remedy: string): string {
+export function requireProgram(commands: string[], remedy: string): string {
   const programPath = commands.map(command => which.sync(command, { nothrow: true })).find(Boolean);
   if (!programPath) throw new UsageError(`"${commands[0]}" was not found on PATH. ${remedy}`);
   return programPath;

@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit';
 import type {
   AuctionCollections,
   AuctionDocuments,
@@ -21,6 +20,8 @@ import type { Team } from './schemas/team';
 export class AuctionDraft {
   private readonly baseState: AuctionState;
   private currentState: AuctionState;
+  /** Pending lots at the lowest base price. While one remains, the pool needs no scan. */
+  private readonly cheapestLotIds = new Set<string>();
 
   constructor(baseState: AuctionState) {
     this.baseState = baseState;
@@ -111,13 +112,23 @@ export class AuctionDraft {
       }
       if (latestLot?.id === lotId) latestLot = lot;
       isPoolChanged ||= previousLot?.status === 'pending' || lot?.status === 'pending';
+      if (lot?.status === 'pending') this.cheapestLotIds.clear();
+      else this.cheapestLotIds.delete(lotId);
     }
 
-    if (isPoolChanged) {
-      // Correct on the server's partial state too: it always includes the cheapest pending lots.
-      const pendingLots = Object.values(lots).filter(lot => lot.status === 'pending');
-      minPendingBasePrice = minBy(pendingLots, lot => lot.basePrice)?.basePrice ?? 0;
-    }
+    if (isPoolChanged && this.cheapestLotIds.size === 0) minPendingBasePrice = this.scanPool();
     this.updateAuction({ lotCounts, latestLot, maxLotOrder, minPendingBasePrice });
+  }
+
+  /** Fills `cheapestLotIds` and returns their base price, or 0 if no lot is pending. */
+  private scanPool(): number {
+    // Correct on the server's partial state too: it always includes the cheapest pending lots.
+    const pendingLots = Object.values(this.state.lots).filter(lot => lot.status === 'pending');
+    if (pendingLots.length === 0) return 0;
+    const minBasePrice = Math.min(...pendingLots.map(lot => lot.basePrice));
+    for (const lot of pendingLots) {
+      if (lot.basePrice === minBasePrice) this.cheapestLotIds.add(lot.id);
+    }
+    return minBasePrice;
   }
 }

@@ -9,11 +9,16 @@ import { createTeam } from './teams';
 export function copyTeamsAndLots(source: AuctionState, target: AuctionState): AuctionState {
   const draft = new AuctionDraft(target);
   for (const team of sortByOrder(source.teams).filter(({ isPlaceholder }) => !isPlaceholder)) {
-    draft.setTeam(createTeam(draft.state, { ...teamSettingsSchema.parse(team), id: team.id }));
+    const newTeam = createTeam(draft.state, { ...teamSettingsSchema.parse(team), id: team.id });
+    draft.setTeam({ ...newTeam, imageId: team.imageId });
   }
   appendLots(
     draft,
-    sortByOrder(source.lots).map(lot => ({ ...lotDetailsSchema.parse(lot), id: lot.id })),
+    sortByOrder(source.lots).map(lot => ({
+      ...lotDetailsSchema.parse(lot),
+      id: lot.id,
+      imageId: lot.imageId,
+    })),
   );
   return draft.state;
 }

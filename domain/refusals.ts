@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatInteger } from './amountFormat';
 import { MAX_LOT_COUNT, MAX_TEAM_COUNT } from './limits';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_COUNT } from './schemas/image';
 import type { AuctionFormat } from './schemas/lot';
 import { opRejectReasonSchema } from './schemas/opResult';
 import { FORMAT_WORDING } from './wording';
@@ -9,6 +10,7 @@ import { FORMAT_WORDING } from './wording';
 export const refusalReasonSchema = z.enum([
   ...opRejectReasonSchema.options,
   'unauthenticated',
+  'account mismatch',
   'invalid input',
   'not host',
   'auction not found',
@@ -22,6 +24,8 @@ export const refusalReasonSchema = z.enum([
   'purchase invalid',
   'purchase owned by another user',
   'image count limit',
+  'image too large',
+  'image type unsupported',
   'offline',
   'bid unconfirmed',
   'bids pending',
@@ -78,6 +82,7 @@ const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   'unseen bid': 'Another bid arrived first',
   'close not due': 'A late bid extended the countdown',
   unauthenticated: 'Sign in again to continue',
+  'account mismatch': 'Use the Apple ID that you signed in with',
   'invalid input': 'Something in that request is not valid. Check it and try again',
   'not host': 'Only the host can do that',
   'auction not found': 'This auction is no longer available',
@@ -90,7 +95,9 @@ const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   'cast plan required': 'The big screen needs Pro or Premium',
   'purchase invalid': 'The store could not confirm this purchase',
   'purchase owned by another user': 'This subscription belongs to another Gavelday account',
-  'image count limit': 'This auction has no room for more pictures',
+  'image count limit': `An auction can have up to ${formatInteger(MAX_IMAGE_COUNT)} pictures`,
+  'image too large': `That picture is over ${MAX_IMAGE_BYTES / 1024} KB even when made smaller. Choose another`,
+  'image type unsupported': 'Choose a JPEG or PNG picture',
   offline: 'No connection. Check your Wi-Fi or mobile data and try again',
   'bid unconfirmed': 'Your bid was not confirmed. Check the top bid before you try again',
   'bids pending': 'A bid is just coming in',
@@ -98,6 +105,11 @@ const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   'team unconfirmed': 'A new team can buy once it has synced',
   'unknown error': 'Something went wrong. Try again',
 };
+
+/** True if a larger plan would lift the refusal. */
+export function isPlanRefusal(reason: RefusalReason): boolean {
+  return reason === 'plan required' || reason === 'plan team limit';
+}
 
 export function getRefusalMessage(reason: RefusalReason, format: AuctionFormat = 'player'): string {
   return REFUSAL_MESSAGES[reason].replace('{lot}', FORMAT_WORDING[format].lotNoun);

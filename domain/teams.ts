@@ -45,7 +45,7 @@ export function validateTeam(team: Team) {
   return validateSquadRange(team.minSquad, team.maxSquad);
 }
 
-export function validateTeamRemoval({ auction }: AuctionState, team: Team) {
+export function validateTeamRemoval({ auction }: Pick<AuctionState, 'auction'>, team: Team) {
   if (team.squadCount > 0) return createRefusal('team has purchases');
   if (auction.topBid?.teamId === team.id) return createRefusal('team has top bid');
   return SUCCESS;

@@ -8,12 +8,24 @@ interface FormatWording {
   /** What a lot is called. Every noun here forms its plural with "s". */
   lotNoun: string;
   capitalizedLotNoun: string;
+  /** What a Team is called. In a team auction the lots are the teams, so it is a bidder. */
+  teamNoun: string;
 }
 
 export const FORMAT_WORDING: Record<AuctionFormat, FormatWording> = {
-  player: { name: 'Player auction', lotNoun: 'player', capitalizedLotNoun: 'Player' },
-  team: { name: 'Team auction', lotNoun: 'team', capitalizedLotNoun: 'Team' },
-  number: { name: 'Number draft', lotNoun: 'number', capitalizedLotNoun: 'Number' },
+  player: {
+    name: 'Player auction',
+    lotNoun: 'player',
+    capitalizedLotNoun: 'Player',
+    teamNoun: 'team',
+  },
+  team: { name: 'Team auction', lotNoun: 'team', capitalizedLotNoun: 'Team', teamNoun: 'bidder' },
+  number: {
+    name: 'Number draft',
+    lotNoun: 'number',
+    capitalizedLotNoun: 'Number',
+    teamNoun: 'team',
+  },
 };
 
 /** "1 player", "1,200 players". */
@@ -27,7 +39,9 @@ export function formatLotProgress(auction: Pick<Auction, 'format' | 'lotCounts'>
   const offeredCount = getOfferedLotCount(auction);
   const lotCount = getLotCount(auction);
   if (offeredCount === 0) return formatCount(lotCount, lotNoun);
-  return `${capitalizedLotNoun} ${formatInteger(offeredCount)} of ${formatInteger(lotCount)}`;
+  // "Number 2 of 10" would read as the number that was drawn.
+  const noun = auction.format === 'number' ? 'Draw' : capitalizedLotNoun;
+  return `${noun} ${formatInteger(offeredCount)} of ${formatInteger(lotCount)}`;
 }
 
 const ASCII_PUNCTUATION_PATTERN = /[!-/:-@[-`{-~]/g;

@@ -5,8 +5,9 @@ import {
   inMemoryPersistence,
   type Persistence,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { createFirestore } from '../../src/services/createFirestore';
 import type { FirebaseClient } from '../../src/services/firebaseClient';
 import { getEmulatorAddress, PROJECT_ID, type EmulatorAddress } from './emulatorAddress';
 
@@ -32,7 +33,7 @@ export function createEmulatorClient({
   const { host, ports } = address;
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
   const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
+  const firestore = createFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(

@@ -1,4 +1,16 @@
 import { createFunctions } from '../../functions/src/createFunctions';
+import { runCastExpiry } from './castExpiryFunction';
+import { readEmulatorCastSettings } from './emulatorCastSettings';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { seedAuction } from './seedFunction';
+import { runStartNotices } from './startNoticesFunction';
 
-module.exports = { ...createFunctions(), seedAuction };
+module.exports = {
+  runStartNotices,
+  ...createFunctions({
+    purchaseVerifier: fakePurchaseVerifier,
+    readCastSettings: readEmulatorCastSettings,
+  }),
+  runCastExpiry,
+  seedAuction,
+};

@@ -100,6 +100,8 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
   await bundler.rebuild();
   await (options.isWatching ? bundler.watch() : bundler.dispose());
 
+  // The functions inherit this, and build the cast URL from it.
+  process.env[ADDRESS_VARIABLE] = JSON.stringify({ host: LOOPBACK_HOST, ports });
   const cliProcess = spawn(
     cliPath,
     ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
@@ -134,7 +136,6 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
     await stopEmulators();
     throw new Error(`The Firebase emulators did not start:\n${log}`);
   }
-  process.env[ADDRESS_VARIABLE] = JSON.stringify({ host: LOOPBACK_HOST, ports });
   return { logPath, stopEmulators };
 }
 

@@ -1,6 +1,7 @@
 import type { FirebaseClient } from '../../src/services/firebaseClient';
 import type { StoreServices } from '../../src/services/services';
 import { createEmulatorClient } from '../emulators/emulatorClient';
+import { FakeBillingService } from '../fakes/FakeBillingService';
 import {
   createPresetTokenProvider,
   FakeAppLifecycle,
@@ -9,6 +10,7 @@ import {
   RecordingCrashReporter,
   SkewedClock,
 } from '../fakes/fakeStoreServices';
+import { RecordingPushService } from '../fakes/RecordingPushService';
 import type { TestAccount } from '../fixtures/testAccounts';
 
 /** One simulated device: the real Firebase SDK on the emulators, and a fake of everything else. */
@@ -18,10 +20,12 @@ export function createHeadlessServices(
 ) {
   return {
     appLifecycle: new FakeAppLifecycle(),
+    billing: new FakeBillingService(),
     clock: new SkewedClock(),
     crashReporter: new RecordingCrashReporter(),
     firebase,
     network: new FakeNetworkMonitor(),
+    push: new RecordingPushService(),
     signInTokens: createPresetTokenProvider(account),
     storage: new MemoryStorage(),
   } satisfies StoreServices;

@@ -1,5 +1,6 @@
 import type { ShareService } from '../../src/services/shareService';
 import { requestChoice } from '../fakes/DevPrompt';
+import { printHtmlFile } from './browserExportServices';
 
 function downloadUrl(url: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
@@ -9,7 +10,7 @@ function copyText(text: string): void {
   navigator.clipboard.writeText(text).catch(console.error);
 }
 
-/** Downloads a shared file, and offers to copy shared text. */
+/** Downloads or prints a shared file, and offers to copy shared text. */
 export const browserShareService: ShareService = {
   copyText,
   async shareText(text) {
@@ -19,7 +20,8 @@ export const browserShareService: ShareService = {
   async shareTextFile({ fileName, mimeType, content }) {
     downloadUrl(URL.createObjectURL(new Blob([content], { type: mimeType })), fileName);
   },
-  async shareLocalFile({ path }) {
+  async shareLocalFile({ path, mimeType }) {
+    if (mimeType === 'text/html') return printHtmlFile(path);
     downloadUrl(path, 'gavelday');
   },
 };

@@ -8,7 +8,7 @@
     <style>
       @font-face {
         font-family: 'BarlowCondensed-Bold';
-        src: url('/display-font.ttf');
+        src: url('/BarlowCondensed-Bold.ttf');
       }
       html,
       body,

@@ -21,7 +21,7 @@ async function compileStylesheet() {
 const routes = {
   '/': { contentType: 'text/html', getBody: () => readProjectFile('dev/preview/index.html') },
   '/preview.css': { contentType: 'text/css', getBody: compileStylesheet },
-  '/display-font.ttf': {
+  '/BarlowCondensed-Bold.ttf': {
     contentType: 'font/ttf',
     getBody: () => readProjectFile('src/assets/fonts/BarlowCondensed-Bold.ttf'),
   },

@@ -7,9 +7,18 @@ import type { Services } from '../../src/services/services';
 import { createEmulatorClient } from '../emulators/emulatorClient';
 import { accountChooser } from '../fakes/accountChooser';
 import { consoleCrashReporter } from '../fakes/consoleCrashReporter';
+import { FakeWakeLock, RecordingHaptics } from '../fakes/fakeFeedbackServices';
 import { createPresetTokenProvider } from '../fakes/fakeStoreServices';
+import { browserClipboardReader } from './browserClipboardReader';
+import { browserRoutePicker, browserWebView } from './browserCastServices';
+import { browserDatePicker } from './browserDatePicker';
+import { PromptBillingService } from '../fakes/PromptBillingService';
+import { browserPdfRenderer, browserViewCapture } from './browserExportServices';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { createBrowserPushService } from './browserPushService';
+import { browserFilePicker, browserImagePicker } from './browserPickers';
 import { browserShareService } from './browserShareService';
+import { browserSoundPlayer } from './browserSoundPlayer';
 
 /** Each tab is a device of its own, with its own session and storage. */
 function getTabId(): string {
@@ -20,15 +29,29 @@ function getTabId(): string {
 
 export function createPreviewServices(): Services {
   const { address, account } = window.previewOptions ?? {};
+  const firebase = createEmulatorClient({ address, persistence: browserSessionPersistence });
   return {
     appLifecycle,
+    billing: new PromptBillingService(),
+    clipboard: browserClipboardReader,
     clock: systemClock,
     crashReporter: consoleCrashReporter,
+    datePicker: browserDatePicker,
     // The window's width alone then decides between the phone and the tablet layouts.
     deviceInfo: { isTablet: true, appVersion: version },
-    firebase: createEmulatorClient({ address, persistence: browserSessionPersistence }),
+    filePicker: browserFilePicker,
+    firebase,
+    imagePicker: browserImagePicker,
     network: browserNetworkMonitor,
+    haptics: new RecordingHaptics(),
+    push: createBrowserPushService(firebase),
+    pdf: browserPdfRenderer,
+    routePicker: browserRoutePicker,
     share: browserShareService,
+    soundPlayer: browserSoundPlayer,
+    viewCapture: browserViewCapture,
+    wakeLock: new FakeWakeLock(),
+    webView: browserWebView,
     signInTokens: account ? createPresetTokenProvider(account) : accountChooser,
     storage: createKeyValueStorage(`gavelday-${getTabId()}`),
   };

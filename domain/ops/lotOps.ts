@@ -4,11 +4,13 @@ import { getLotCount } from '../auctionState';
 import { MAX_LOT_COUNT } from '../limits';
 import { LOT_ORDER_GAP } from '../lotOrder';
 import { createRefusal, SUCCESS } from '../result';
-import type { OpOfType } from '../schemas/op';
+import type { LotDetails } from '../schemas/lot';
 import { returnLotsToPool } from './sales';
 import type { OpHandler } from './types';
 
-export function appendLots(draft: AuctionDraft, newLots: OpOfType<'addLots'>['lots']): void {
+type NewLot = LotDetails & { id: string; imageId?: string | null };
+
+export function appendLots(draft: AuctionDraft, newLots: NewLot[]): void {
   const { auction } = draft;
   draft.setLots(
     newLots.map((details, index) => ({
@@ -21,7 +23,7 @@ export function appendLots(draft: AuctionDraft, newLots: OpOfType<'addLots'>['lo
       soldToTeamId: null,
       soldPrice: null,
       closedAt: null,
-      imageId: null,
+      imageId: details.imageId ?? null,
     })),
   );
 }

@@ -12,6 +12,7 @@ export const EMPTY_SUMMARY: OpSummary = {
   previousAmount: null,
   participantName: null,
   itemCount: null,
+  isIssuedOffline: null,
 };
 
 function getTeamName(state: AuctionState, teamId: string | null | undefined): string | null {
@@ -28,6 +29,10 @@ function describeLot(state: AuctionState, lotId: string): Partial<OpSummary> {
   };
 }
 
+function describeLots(state: AuctionState, lotIds: string[]): Partial<OpSummary> {
+  return { ...describeLot(state, lotIds[0] ?? ''), itemCount: lotIds.length };
+}
+
 function describeOffer(state: AuctionState, teamId: string, amount: number | null) {
   return { teamName: getTeamName(state, teamId), amount };
 }
@@ -37,19 +42,32 @@ function describeOp(state: AuctionState, op: AuctionOp): Partial<OpSummary> {
     case 'addTeams':
       return { itemCount: op.teams.length, teamName: op.teams[0]?.name ?? null };
     case 'updateTeam':
-      return describeOffer(state, op.teamId, op.changes.budget ?? null);
+      return {
+        teamName: op.changes.name ?? getTeamName(state, op.teamId),
+        amount: op.changes.budget ?? null,
+        previousTeamName: getTeamName(state, op.teamId),
+        previousAmount: state.teams[op.teamId]?.budget ?? null,
+      };
     case 'removeTeam':
     case 'takeTeam':
     case 'releaseTeam':
-      return { teamName: getTeamName(state, op.teamId) };
+      return {
+        teamName: getTeamName(state, op.teamId),
+        participantName: state.teams[op.teamId]?.ownerName ?? null,
+      };
     case 'removeParticipant':
       return { participantName: state.participants[op.userId]?.displayName ?? null };
     case 'addLots':
       return { itemCount: op.lots.length, lotLabel: op.lots[0]?.label ?? null };
     case 'removeLots':
+      return describeLots(state, op.lotIds);
     case 'reofferLots':
-      return { ...describeLot(state, op.lotIds[0] ?? ''), itemCount: op.lotIds.length };
-    case 'updateLot':
+      return { ...describeLots(state, op.lotIds), amount: op.maxBasePrice };
+    case 'updateLot': {
+      const { basePrice = null } = op.changes;
+      const isUnchanged = basePrice === state.lots[op.lotId]?.basePrice;
+      return { ...describeLot(state, op.lotId), amount: isUnchanged ? null : basePrice };
+    }
     case 'openLot':
     case 'returnLot':
       return describeLot(state, op.lotId);
@@ -70,6 +88,7 @@ function describeOp(state: AuctionState, op: AuctionOp): Partial<OpSummary> {
       return {
         ...describeLot(state, op.lotId),
         ...(winningBid && describeOffer(state, winningBid.teamId, winningBid.amount)),
+        isIssuedOffline: op.isIssuedOffline,
       };
     }
     case 'assignLot':

@@ -48,11 +48,13 @@ const opSummarySchema = z.object({
   lotLabel: z.string().nullable(),
   teamName: z.string().nullable(),
   amount: amountSchema.nullable(),
-  /** The sale that the op replaced. */
+  /** The sale that the op replaced, or a team's name and budget before an edit. */
   previousTeamName: z.string().nullable(),
   previousAmount: amountSchema.nullable(),
   participantName: z.string().nullable(),
   itemCount: countSchema.nullable(),
+  /** Null for an op that does not record whether the host was connected. */
+  isIssuedOffline: z.boolean().nullable().default(null),
 });
 export type OpSummary = z.infer<typeof opSummarySchema>;
 

@@ -5,6 +5,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Precondition,
+  type SetOptions,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { CollectionName } from '../../domain/auctionState';
@@ -16,7 +17,7 @@ export const firestore = getFirestore(initializeApp());
 /** The methods that a WriteBatch and a Transaction share. */
 export interface DocumentWriter {
   create(reference: DocumentReference, data: DocumentData): unknown;
-  set(reference: DocumentReference, data: DocumentData): unknown;
+  set(reference: DocumentReference, data: DocumentData, options?: SetOptions): unknown;
   update(reference: DocumentReference, data: DocumentData, precondition?: Precondition): unknown;
   delete(reference: DocumentReference): unknown;
 }

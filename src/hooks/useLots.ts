@@ -16,17 +16,17 @@ function filterLots(lots: Lot[], { statuses, soldToTeamId, maxCount }: LotFilter
 /**
  * The lots of a loaded auction that match `filter`, in order; undefined while they load. The host
  * reads its own copy. Other roles listen only while the calling component is mounted.
- * `filter` must keep its identity between renders.
+ * `filter` must keep its identity between renders; null loads nothing.
  */
-export function useLots(auctionId: string, filter: LotFilter) {
+export function useLots(auctionId: string, filter: LotFilter | null) {
   const isHost = useAuctionSelector(selectIsHost, auctionId);
   const hostLots = useAuctionSelector(selectLots, auctionId);
-  const { currentData } = useWatchLotsQuery(isHost ? skipToken : { auctionId, filter });
+  const { currentData } = useWatchLotsQuery(isHost || !filter ? skipToken : { auctionId, filter });
   const watchedLots = currentData?.value;
 
-  const lots = useMemo(
-    () => (isHost ? filterLots(hostLots, filter) : watchedLots && sortByOrder(watchedLots)),
-    [isHost, hostLots, watchedLots, filter],
-  );
+  const lots = useMemo(() => {
+    if (!filter) return undefined;
+    return isHost ? filterLots(hostLots, filter) : watchedLots && sortByOrder(watchedLots);
+  }, [isHost, hostLots, watchedLots, filter]);
   return { lots, hasFailed: currentData?.status === 'failed' };
 }

@@ -23,6 +23,7 @@ export type RootStackParams = {
   ActivityLog: { auctionId: string };
   Report: { auctionId: string };
   Cast: { auctionId: string };
+  CastFullScreen: { url: string };
   Paywall: PaywallTrigger;
   Help: undefined;
   Legal: { document: 'terms' | 'privacy' };

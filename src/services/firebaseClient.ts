@@ -1,8 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import type { Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
+import { createFirestore } from './createFirestore';
 
 export interface FirebaseClient {
   auth: Auth;
@@ -15,7 +16,7 @@ export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
   const persistence = getReactNativePersistence(createAsyncStorage('auth'));
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functions: getFunctions(app),
   };
 }

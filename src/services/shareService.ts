@@ -1,6 +1,6 @@
-import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share, { type ShareOptions } from 'react-native-share';
+import { writeCacheFile } from './cacheFiles';
 
 export interface TextFile {
   fileName: string;
@@ -33,8 +33,7 @@ export const shareService: ShareService = {
   copyText: text => Clipboard.setString(text),
   shareText: text => openShareSheet({ message: text }),
   async shareTextFile({ fileName, mimeType, content }) {
-    const path = `${CachesDirectoryPath}/${fileName}`;
-    await writeFile(path, content, 'utf8');
+    const path = await writeCacheFile(fileName, content, 'utf8');
     await shareLocalFile({ path, mimeType });
   },
   shareLocalFile,

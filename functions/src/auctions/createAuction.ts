@@ -16,6 +16,7 @@ import type { User } from '../../../domain/schemas/user';
 import { validateSquadRange } from '../../../domain/teams';
 import { assertAccepted, defineCallable, RefusalError } from '../callable';
 import { getAuctionCollection, getAuctionReference, loadUser, parseDocuments } from '../database';
+import { copyImages } from '../images/copyImages';
 import { generateJoinCode } from '../joining/joinCodes';
 import { insertAuction } from './insertAuction';
 import { assertHost, loadStoredAuction, loadTeams } from './loadAuction';
@@ -61,6 +62,10 @@ export const duplicateAuction = defineCallable(
     const sourceState = createAuctionState(auction, { teams, lots });
     const settings = auctionSettingsSchema.parse({ ...auction, name, scheduledAt: null });
     const emptyState = createInitialState({ auctionId, settings, host, now: Date.now() });
-    return saveNewAuction(copyTeamsAndLots(sourceState, emptyState), host);
+    const state = copyTeamsAndLots(sourceState, emptyState);
+    await saveNewAuction(state, host);
+    await copyImages(sourceAuctionId, state);
+    return { auctionId };
   },
+  { timeoutSeconds: 120 },
 );

@@ -6,6 +6,7 @@ import {
   getJoinCodeReference,
   type DocumentWriter,
 } from '../database';
+import { writeListing } from '../search/writeListing';
 import { writeCollectionChanges } from './writeAuctionChanges';
 
 /** Writes a new auction with all its documents. The commit fails if `code` is already in use. */
@@ -16,4 +17,5 @@ export function insertAuction(writer: DocumentWriter, state: AuctionState, code:
   writer.create(getAuctionReference(auction.id), auction);
   writer.create(getAccessReference(auction.id), access);
   writeCollectionChanges(writer, { before: createAuctionState(auction), after: state });
+  writeListing(writer, null, auction);
 }

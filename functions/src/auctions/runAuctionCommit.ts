@@ -1,6 +1,7 @@
 import { delay, random } from 'es-toolkit';
 import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import { firestore } from '../database';
+import { deleteUnusedImages } from '../images/deleteUnusedImages';
 import { runWithAuctionLock } from './auctionLock';
 import { loadStoredAuction, type StoredAuction } from './loadAuction';
 import { writeAuctionChanges, type StateChange } from './writeAuctionChanges';
@@ -45,7 +46,9 @@ export function runAuctionCommit(
     commitWithRetry(async batch => {
       const stored = await loadStoredAuction(auctionId);
       const change = await computeChange(stored, batch);
-      if (change) writeAuctionChanges(batch, stored, change);
+      if (!change) return;
+      writeAuctionChanges(batch, stored, change);
+      await deleteUnusedImages(batch, change);
     }),
   );
 }

@@ -1,6 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { AuctionState } from '../../../domain/auctionState';
+import { writeFormerNames } from '../account/formerNames';
+import { writeCastView } from '../cast/writeCastView';
 import { getAuctionCollection, getAuctionReference, type DocumentWriter } from '../database';
+import { writeListing } from '../search/writeListing';
 import type { StoredAuction } from './loadAuction';
 
 export interface StateChange {
@@ -49,4 +52,7 @@ export function writeAuctionChanges(
   };
   writer.update(getAuctionReference(auction.id), auction, { lastUpdateTime: stored.updateTime });
   writeCollectionChanges(writer, change);
+  if (stored.access.castToken) writeCastView(writer, stored.access.castToken, change);
+  writeFormerNames(writer, change);
+  writeListing(writer, stored.auction, auction);
 }

@@ -31,6 +31,8 @@ interface ActionButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
+  /** Ignores presses, also one that has already begun, without a change of appearance. */
+  isLocked?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   className?: string;
@@ -44,6 +46,7 @@ export function ActionButton({
   icon: Icon,
   isDisabled = false,
   isPending = false,
+  isLocked = false,
   accessibilityLabel = label,
   className,
 }: ActionButtonProps) {
@@ -54,8 +57,8 @@ export function ActionButton({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isPending}
-      disabled={isDisabled || isPending}
-      onPress={() => onPress()}
+      disabled={isDisabled || isPending || isLocked}
+      onPress={isLocked ? undefined : () => onPress()}
       className={clsx(
         'flex-row items-center justify-center rounded-full border py-1.5 active:opacity-70',
         VARIANTS[variant].className,

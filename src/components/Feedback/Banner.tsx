@@ -33,6 +33,7 @@ export function Banner({ icon: Icon, tone, title, message, onPress }: BannerProp
   return (
     <Pressable
       role="button"
+      aria-label={message === undefined ? title : `${title} ${message}`}
       onPress={() => onPress()}
       className="min-h-11 justify-center active:opacity-70"
     >

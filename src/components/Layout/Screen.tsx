@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RadialGlow } from '../Artwork/Gradients';
@@ -56,7 +56,7 @@ export function Screen({
 }
 
 /** The scrolling body of a screen, with the gutter and the standard gap. */
-export function ScreenBody(props: ScrollViewProps) {
+export function ScreenBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       className="flex-1"

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import {
   BackHandler,
   Platform,
@@ -111,10 +111,12 @@ function SheetOverlay({
  */
 export function Sheet(props: SheetProps) {
   const isFocused = useIsFocused();
+  // The portal host sets no keys, so a sheet would inherit the state of the one that it replaces.
+  const sheetId = useId();
   if (!isFocused) return null;
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      <SheetOverlay key={sheetId} {...props} />
     </Portal>
   );
 }

@@ -15,6 +15,7 @@ import { FormatIcon } from '../../components/Auction/FormatIcon';
 import { StatusBadge } from '../../components/Auction/StatusBadge';
 import { ProgressBar } from '../../components/Feedback/ProgressBar';
 import { Card, SpotlightCard } from '../../components/Layout/Card';
+import { CardFooter } from '../../components/Layout/CardFooter';
 import { AppText } from '../../components/Text/AppText';
 import { formatStartTime } from '../../components/Text/dateFormat';
 import { useServerClock } from '../../hooks/useServerClock';
@@ -57,19 +58,6 @@ function CardHeading({ auction, role }: { auction: Auction; role: Role }) {
         </AppText>
       </View>
       <StatusBadge status={auction.status} />
-    </View>
-  );
-}
-
-function CardFooter({ summary, actionLabel }: { summary: string; actionLabel: string }) {
-  return (
-    <View className="flex-row items-center gap-3">
-      <AppText variant="caption" tone="textSubtle" className="flex-1">
-        {summary}
-      </AppText>
-      <AppText variant="captionStrong" tone="actionText">
-        {actionLabel}
-      </AppText>
     </View>
   );
 }

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Pressable, View } from 'react-native';
 import { ActionButton } from '../../components/Button/ActionButton';
-import { Banner } from '../../components/Feedback/Banner';
 import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
 import { LoadFailure } from '../../components/Feedback/StateMessage';
 import { Screen, ScreenBody } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/ScreenHeader';
 import { SectionGrid } from '../../components/Layout/SectionGrid';
+import { HomeSyncBanners } from '../../components/Sync/HomeSyncBanners';
 import { useActivePlan } from '../../hooks/useActivePlan';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useRetry } from '../../hooks/useRetry';
@@ -40,24 +39,12 @@ function MembershipList({ onCreate, onJoin }: { onCreate(): void; onJoin(): void
     );
   }
   return (
-    <>
-      {!isOnline && (
-        <View className="px-gutter pb-3">
-          <Banner
-            icon={WifiOff}
-            tone="highlight"
-            title="You're offline."
-            message="Showing the last update."
-          />
-        </View>
-      )}
-      <SectionGrid
-        sections={groupMemberships(memberships)}
-        getKey={({ auction }) => auction.id}
-        renderCard={membership => <MembershipCard membership={membership} />}
-        ListFooterComponent={<View className="h-24" />}
-      />
-    </>
+    <SectionGrid
+      sections={groupMemberships(memberships)}
+      getKey={({ auction }) => auction.id}
+      renderCard={membership => <MembershipCard membership={membership} />}
+      ListFooterComponent={<View className="h-24" />}
+    />
   );
 }
 
@@ -88,6 +75,7 @@ export function MyAuctionsScreen() {
           )
         }
       />
+      <HomeSyncBanners />
       <MembershipList onCreate={handleCreate} onJoin={openJoin} />
       <Pressable
         role="button"

@@ -17,7 +17,8 @@ import { defineCallableRequest, defineRequest, invokeCallable } from './requests
 import { rootApi } from './rootApi';
 import { defineSubscription, defineWatch } from './watches';
 
-const DELETION_TIMEOUT_MS = 120_000;
+/** Deleting or duplicating an auction writes every lot and image. */
+const BULK_REQUEST_TIMEOUT_MS = 120_000;
 
 function watchMyAuctions(userId: string, context: StoreContext) {
   const { dispatch, services } = context;
@@ -38,7 +39,7 @@ const watchAccess = defineWatch<string, AuctionAccess | null>((auctionId, { serv
 );
 
 async function deleteAuction(input: { auctionId: string }, context: StoreContext) {
-  await invokeCallable(context, deleteAuctionContract, input, DELETION_TIMEOUT_MS);
+  await invokeCallable(context, deleteAuctionContract, input, BULK_REQUEST_TIMEOUT_MS);
   context.dispatch(auctionOpsDiscarded(input.auctionId));
   return null;
 }
@@ -49,7 +50,9 @@ export const auctionsApi = rootApi.injectEndpoints({
     /** The join code and the cast token, for the host. */
     watchAccess: build.query(watchAccess),
     createAuction: build.mutation(defineCallableRequest(createAuctionContract)),
-    duplicateAuction: build.mutation(defineCallableRequest(duplicateAuctionContract)),
+    duplicateAuction: build.mutation(
+      defineCallableRequest(duplicateAuctionContract, BULK_REQUEST_TIMEOUT_MS),
+    ),
     replaceJoinCode: build.mutation(defineCallableRequest(replaceJoinCodeContract)),
     deleteAuction: build.mutation(defineRequest(deleteAuction)),
   }),

@@ -102,8 +102,9 @@ export function defineRequest<Argument, Value>(
 /** The definition of an endpoint that passes its argument to a callable. */
 export function defineCallableRequest<Input extends z.ZodType, Output extends z.ZodType>(
   contract: CallableContract<Input, Output>,
+  timeoutMs?: number,
 ) {
   return defineRequest((input: z.input<Input>, context) =>
-    invokeCallable(context, contract, input),
+    invokeCallable(context, contract, input, timeoutMs),
   );
 }
