@@ -15,7 +15,11 @@ function getEntryLines(text: string): string[] {
 
 /** One name a line, without list numbers or bullets. */
 export function parseTeamNames(text: string): string[] {
-  return getEntryLines(text).map(removeListMarker);
+  const lines = getEntryLines(text);
+  // A bare number is a marker only if the lines count up: "11 Stars" is a name.
+  const hasBareNumbers =
+    lines.length > 1 && lines.every((line, index) => line.startsWith(`${index + 1} `));
+  return lines.map(line => removeListMarker(hasBareNumbers ? line.replace(/^\d+ /, '') : line));
 }
 
 /** In a numbered or bulleted list, a line without a marker is likely a title or a remark. */

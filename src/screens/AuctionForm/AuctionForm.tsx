@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, type FieldErrors } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { getLotCount, isBeforeStart } from '../../../domain/auctionState';
 import type { Auction, AuctionSettings } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../domain/wording';
@@ -69,18 +69,30 @@ export function AuctionForm({
   const { control, formState, handleSubmit, setFocus, setValue, watch } = form;
   const { field: visibilityField } = useController({ control, name: 'visibility' });
   const [areOptionsShown, setAreOptionsShown] = useState(false);
+  const bodyRef = useRef<ScrollView>(null);
+  const shouldScrollToOptions = useRef(false);
   const isFormatLocked = savedAuction !== undefined && getLotCount(savedAuction) > 0;
+
+  function showOptions() {
+    shouldScrollToOptions.current = true;
+    setAreOptionsShown(true);
+  }
+
+  /** The options expand below the fold, where opening them would appear to do nothing. */
+  function handleOptionsLayout({ nativeEvent }: LayoutChangeEvent) {
+    if (shouldScrollToOptions.current) bodyRef.current?.scrollTo({ y: nativeEvent.layout.y });
+    shouldScrollToOptions.current = false;
+  }
 
   /** The form itself focuses a mounted text field that has an error. These errors need more. */
   function revealErrors(errors: FieldErrors<AuctionFormValues>) {
-    if (errors.defaultMinSquad || errors.incrementTiers) setAreOptionsShown(true);
-    const message = errors.scheduledAt?.message ?? errors.defaultMinSquad?.message;
-    if (message) enqueueToast('error', message);
+    if (errors.defaultMinSquad || errors.incrementTiers) showOptions();
+    if (errors.scheduledAt?.message) enqueueToast('error', errors.scheduledAt.message);
   }
 
   return (
     <>
-      <ScreenBody>
+      <ScreenBody ref={bodyRef}>
         <TextField
           control={control}
           name="name"
@@ -131,9 +143,13 @@ export function AuctionForm({
           icon={areOptionsShown ? ChevronUp : ChevronDown}
           variant="link"
           size="compact"
-          onPress={() => setAreOptionsShown(!areOptionsShown)}
+          onPress={areOptionsShown ? () => setAreOptionsShown(false) : showOptions}
         />
-        {areOptionsShown && <MoreOptions form={form} />}
+        {areOptionsShown && (
+          <View onLayout={handleOptionsLayout}>
+            <MoreOptions form={form} />
+          </View>
+        )}
       </ScreenBody>
       <ScreenFooter>
         <ActionButton

@@ -2,8 +2,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { UNIT_SYMBOLS } from '../../../domain/amountFormat';
-import { amountUnitSchema, type AmountUnit } from '../../../domain/schemas/auction';
+import { amountUnitSchema } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../domain/wording';
 import { Chip } from '../../components/Button/Chip';
 import { SwitchRow } from '../../components/Input/SwitchRow';
@@ -13,10 +12,6 @@ import { AppText } from '../../components/Text/AppText';
 import { SectionLabel } from '../../components/Text/SectionLabel';
 import type { AuctionFormApi } from './auctionFormValues';
 import { IncrementTiers } from './IncrementTiers';
-
-function getUnitLabel(unit: AmountUnit): string {
-  return unit === 'points' ? 'Points' : `${UNIT_SYMBOLS[unit]} ${unit}`;
-}
 
 export function MoreOptions({ form }: { form: AuctionFormApi }) {
   const { control } = form;
@@ -29,11 +24,11 @@ export function MoreOptions({ form }: { form: AuctionFormApi }) {
     <View className="gap-5">
       <View className="gap-1">
         <SectionLabel>Amounts in</SectionLabel>
-        <View role="radiogroup" className="flex-row flex-wrap gap-x-1">
+        <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
           {amountUnitSchema.options.map(unit => (
             <Chip
               key={unit}
-              label={getUnitLabel(unit)}
+              label={unit === 'points' ? 'Points' : unit}
               isSelected={unit === unitField.value}
               onPress={() => unitField.onChange(unit)}
             />
@@ -57,13 +52,13 @@ export function MoreOptions({ form }: { form: AuctionFormApi }) {
         <SwitchRow
           icon={Gavel}
           title="Close bidding myself"
-          subtitle="No countdown: you call Sold or Unsold."
+          subtitle="No countdown. You call Sold."
           value={manualCloseField.value}
           onChange={manualCloseField.onChange}
         />
         <SwitchRow
           icon={FastForward}
-          title={`Open the next ${lotNoun} automatically`}
+          title={`Auto-open the next ${lotNoun}`}
           subtitle="A few seconds after each result."
           value={autoOpenField.value}
           onChange={autoOpenField.onChange}

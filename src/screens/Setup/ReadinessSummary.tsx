@@ -2,18 +2,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatSetupCounts } from '../../../domain/readiness';
+import { formatSetupCounts, type ReadinessIssue } from '../../../domain/readiness';
 import type { Auction } from '../../../domain/schemas/auction';
 import { ReadinessIcon, ReadinessList } from '../../components/HostTools/ReadinessList';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { AppText } from '../../components/Text/AppText';
-import { useReadinessIssues } from '../../hooks/useReadinessIssues';
 import { colors } from '../../theme/tokens';
 import { useIssueNavigation } from './useIssueNavigation';
 
+interface ReadinessSummaryProps {
+  auction: Auction;
+  issues: ReadinessIssue[];
+}
+
 /** One line that says the auction is ready, or names its first issue and opens the others. */
-export function ReadinessSummary({ auction }: { auction: Auction }) {
-  const issues = useReadinessIssues(auction);
+export function ReadinessSummary({ auction, issues }: ReadinessSummaryProps) {
   const openIssueSubject = useIssueNavigation(auction);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [firstIssue, ...otherIssues] = issues;

@@ -4,11 +4,14 @@ import type { Auction } from '../../../domain/schemas/auction';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { ScreenFooter } from '../../components/Layout/Screen';
 import { useIsKeyboardShown } from '../../hooks/useIsKeyboardShown';
+import { useReadinessIssues } from '../../hooks/useReadinessIssues';
 import { ReadinessSummary } from './ReadinessSummary';
 
 export function SetupFooter({ auction }: { auction: Auction }) {
   const navigation = useNavigation();
   const isKeyboardShown = useIsKeyboardShown();
+  const issues = useReadinessIssues(auction);
+  const isStartBlocked = isBeforeStart(auction) && issues.some(issue => issue.isBlocker);
 
   // `pop` returns to the room if Setup was opened from it.
   const openRoom = () =>
@@ -20,8 +23,12 @@ export function SetupFooter({ auction }: { auction: Auction }) {
   if (isKeyboardShown) return null;
   return (
     <ScreenFooter>
-      {isBeforeStart(auction) && <ReadinessSummary auction={auction} />}
-      <ActionButton label="Open auction room" onPress={openRoom} />
+      {isBeforeStart(auction) && <ReadinessSummary auction={auction} issues={issues} />}
+      <ActionButton
+        label="Open auction room"
+        variant={isStartBlocked ? 'secondary' : 'primary'}
+        onPress={openRoom}
+      />
     </ScreenFooter>
   );
 }

@@ -1,11 +1,12 @@
+import Crown from 'lucide-react-native/icons/crown';
 import Shield from 'lucide-react-native/icons/shield';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { searchLots } from '../../../../domain/lotSearch';
 import type { Auction } from '../../../../domain/schemas/auction';
+import { LotAvatar } from '../../../components/Artwork/LotAvatar';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
-import { LotRow } from '../../../components/Auction/LotRow';
 import { ActionButton } from '../../../components/Button/ActionButton';
 import { StateMessage } from '../../../components/Feedback/StateMessage';
 import { SearchableSheetList } from '../../../components/HostTools/SearchableSheetList';
@@ -16,6 +17,7 @@ import { Sheet } from '../../../components/Sheet/Sheet';
 import { AppText } from '../../../components/Text/AppText';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectPendingLots } from '../../../store/selectors/auctionSelectors';
+import { colors } from '../../../theme/tokens';
 import { usePickRound } from './usePickRound';
 
 type PickRound = ReturnType<typeof usePickRound>;
@@ -110,9 +112,11 @@ export function CaptainsSheet({ auction, onClose }: { auction: Auction; onClose(
         items={pendingLots}
         searchItems={searchLots}
         renderRow={(lot, clearQuery) => (
-          <LotRow
-            lot={lot}
-            unit={auction.unit}
+          <ListRow
+            title={lot.label}
+            subtitle={lot.role ?? undefined}
+            leading={<LotAvatar lot={lot} />}
+            trailing={<Crown size={20} color={colors.actionText} />}
             onPress={() => {
               round.pickLot(lot, currentTeam.id);
               clearQuery();

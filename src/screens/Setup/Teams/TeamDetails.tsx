@@ -85,7 +85,7 @@ export function TeamDetails({ auction, team, onClose }: TeamDetailsProps) {
           <ListRow
             icon={Pencil}
             title={`Edit ${teamNoun}`}
-            subtitle="Name, budget, squad size, colour and logo"
+            subtitle="Name, budget, squad and colour"
             onPress={() => openSheet({ kind: 'edit' })}
           />
           {team.ownerUserId === null ? (
