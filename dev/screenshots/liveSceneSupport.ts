@@ -1,13 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
-import { DEFAULT_SETTINGS, type AuctionFixture } from '../fixtures/auctionFixtures';
+import { indexById, type AuctionState } from '../../domain/auctionState';
+import {
+  buildAuctionState,
+  DEFAULT_SETTINGS,
+  type AuctionFixture,
+} from '../fixtures/auctionFixtures';
 import { HeadlessClient } from '../headless/HeadlessClient';
 import { createHeadlessServices } from '../headless/headlessServices';
+import { mergeDocument } from '../seed/adminDatabase';
 import { buildPlayerPool } from '../seed/sampleAuctions';
-import { seedAuction } from '../seed/seedAuction';
+import { seedAuctionState } from '../seed/seedAuction';
 import { seedUser, type SeededUser } from '../seed/seedUser';
 import { clickButton, type SceneContext } from './scene';
 
+const BID_INTERVAL_MS = 3000;
 const OWNER_NAMES = ['Neha Kapoor', 'Marcus Reid', 'Aisha Khan', 'Tom Walsh'];
 const ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper', 'Spinner'];
 
@@ -74,14 +82,29 @@ export function buildExtremeFixture(firstOwner: SeededUser): AuctionFixture {
   };
 }
 
+/** Spaces the bids in time, and attributes those of an owned team to its owner. */
+function varyBids(state: AuctionState): AuctionState {
+  const bids = Object.values(state.bids)
+    .reverse()
+    .map((bid, index) => ({
+      ...bid,
+      serverTime: bid.serverTime - index * BID_INTERVAL_MS,
+      isEnteredByHost: !state.teams[bid.teamId]?.ownerUserId,
+    }));
+  return { ...state, bids: indexById(bids) };
+}
+
 /** Signs `user` in first, so that the countdown of `fixture` does not run while the app loads. */
 export async function enterAuction(
   { openApp }: SceneContext,
   user: SeededUser,
   fixture: AuctionFixture,
 ) {
+  // Seeding a lot with bids would otherwise raise a banner on Home.
+  await mergeDocument(`users/${user.id}`, { notifyKeyBids: false, notifyStart: false });
   const page = await openApp(user);
-  const { auctionId } = await seedAuction(fixture);
+  const state = buildAuctionState({ auctionId: randomUUID(), now: Date.now(), ...fixture });
+  const { auctionId } = await seedAuctionState(varyBids(state));
   await clickButton(page, new RegExp(fixture.settings?.name ?? DEFAULT_SETTINGS.name));
   return { page, auctionId };
 }

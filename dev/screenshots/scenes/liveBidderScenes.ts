@@ -53,6 +53,7 @@ async function captureLists(context: SceneContext) {
   await clickButton(page, 'Place bid');
   await captureState(page, 'custom-confirm');
   await clickButton(page, 'Yes, bid 2,700');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   for (const tabName of ['Up next', 'My squad', 'Results']) {
     await clickTab(page, tabName);
     await captureState(page, tabName.toLowerCase().replace(' ', '-'));
@@ -63,6 +64,10 @@ async function captureLists(context: SceneContext) {
   await clickButton(page, 'Auction menu');
   await captureState(page, 'menu');
   await clickButton(page, 'Close');
+  await page.getByRole('tablist').last().hover();
+  await page.mouse.wheel(0, 280);
+  await captureState(page, 'scrolled');
+  await clickButton(page, /^Arjun Mehta/);
   await mergeDocument(`auctions/${auctionId}`, { lotEndsAt: Date.now() - 5000 });
   await waitForText(page, 'Waiting for the host');
   await captureState(page, 'waiting-for-host');

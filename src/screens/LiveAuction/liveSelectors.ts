@@ -1,9 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
 import {
   selectAuction,
   selectBidHistory,
   selectIsHost,
   selectIsTopBidConfirmed,
   selectOwnTeam,
+  selectTeams,
   selectTeamsById,
 } from '../../store/selectors/auctionSelectors';
 import { selectIsFresh } from '../../store/selectors/connectionSelectors';
@@ -13,6 +15,10 @@ import type { RootState } from '../../store/types';
 export function selectTeam(state: RootState, auctionId: string, teamId: string | null | undefined) {
   return teamId ? selectTeamsById(state, auctionId)?.[teamId] : undefined;
 }
+
+export const selectTeamsOwnFirst = createSelector([selectTeams, selectOwnTeam], (teams, ownTeam) =>
+  ownTeam ? [ownTeam, ...teams.filter(team => team !== ownTeam)] : teams,
+);
 
 /** The top bid without the bids that the server has yet to decide. */
 export function selectConfirmedTopBid(state: RootState, auctionId: string) {

@@ -42,7 +42,7 @@ export function BidderControls({ auction, team }: { auction: Auction; team: Team
             {...sideButtonProps}
             label="Skip"
             isLocked={isLocked}
-            onPress={() => placeBid('skip', 0)}
+            onPress={() => placeBid('skip', minBid)}
           />
         )}
         <BidButton

@@ -37,7 +37,7 @@ export function BidderStatusLine({ status, maxBidText }: BidderStatusLineProps) 
           {status.text}
         </AppText>
       </View>
-      {maxBidText !== null && (
+      {maxBidText !== null && status.kind !== 'failed' && (
         <AppText variant="caption" tone="textSubtle">
           You can bid up to <AppText variant="captionStrong">{maxBidText}</AppText>
         </AppText>

@@ -2,13 +2,13 @@ import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import { isBeforeStart } from '../../../../domain/auctionState';
 import { getMinBid } from '../../../../domain/bidding';
 import { COUNTDOWN_CALLS, type CountdownPhase } from '../../../../domain/countdownPhase';
+import { getLotTitle } from '../../../../domain/lotText';
 import { getRefusalMessage, type RefusalReason } from '../../../../domain/refusals';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { BidRejectReason, TopBid } from '../../../../domain/schemas/bid';
 import type { Team } from '../../../../domain/schemas/team';
 import { FORMAT_WORDING } from '../../../../domain/wording';
 import { getBidRefusal } from '../controls/teamBidding';
-import { getLotTitle } from '../lotText';
 
 export interface BidderContext {
   /** Includes the bids that the server has yet to decide. */
@@ -19,8 +19,8 @@ export interface BidderContext {
   isFresh: boolean;
   isRequestPending: boolean;
   hasBidOnLot: boolean;
-  /** Why this device's last bid on the latest lot failed. */
-  failureReason: RefusalReason | null;
+  /** This device's last bid on the latest lot, if it failed. */
+  failedBid: { amount: number; reason: RefusalReason } | null;
 }
 
 export interface BidderStatus {
@@ -31,7 +31,7 @@ export interface BidderStatus {
 const REFUSAL_LABELS: Partial<Record<BidRejectReason, string>> = {
   'squad full': 'Squad full',
   'already top bid': 'You have the top bid',
-  'already skipped': 'Skipped',
+  'already skipped': 'You skipped',
 };
 
 function isSending({ auction, team, confirmedTopBid, isRequestPending }: BidderContext): boolean {
@@ -58,7 +58,7 @@ export function getDisabledLabel(context: BidderContext): string | null {
 
 /** Where the bidder stands, for the line above the Bid button. */
 export function getBidderStatus(context: BidderContext): BidderStatus {
-  const { auction, team, confirmedTopBid, failureReason } = context;
+  const { auction, team, confirmedTopBid, failedBid } = context;
   const refusal = getBidRefusal(auction, team);
   const idleStatus: BidderStatus = { kind: 'idle', text: team.name };
 
@@ -70,13 +70,14 @@ export function getBidderStatus(context: BidderContext): BidderStatus {
   if (auction.topBid?.teamId === team.id) {
     return context.isFresh ? { kind: 'leading', text: "You're leading" } : idleStatus;
   }
-  if (failureReason && failureReason !== 'outbid') {
-    return { kind: 'failed', text: getRefusalMessage(failureReason, auction.format) };
+  // Once a rival has matched its amount, the cause of a failure no longer matters.
+  if (failedBid && (!confirmedTopBid || confirmedTopBid.amount < failedBid.amount)) {
+    return { kind: 'failed', text: getRefusalMessage(failedBid.reason, auction.format) };
   }
   if (refusal === 'squad full') return { kind: 'blocked', text: 'Your squad is complete' };
-  if (refusal === 'already skipped') return { kind: 'blocked', text: 'You skipped this number' };
+  if (refusal === 'already skipped') return { kind: 'blocked', text: 'Back in on the next number' };
   const isRivalLeading = confirmedTopBid !== null && confirmedTopBid.teamId !== team.id;
-  if (isRivalLeading && (context.hasBidOnLot || failureReason === 'outbid')) {
+  if (isRivalLeading && (context.hasBidOnLot || failedBid)) {
     return { kind: 'outbid', text: "You've been outbid" };
   }
   if (refusal === 'insufficient budget') {

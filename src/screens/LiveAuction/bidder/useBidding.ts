@@ -1,6 +1,7 @@
+import { AccessibilityInfo } from 'react-native';
 import { getOpenLot } from '../../../../domain/auctionState';
 import { getCountdownPhase } from '../../../../domain/countdownPhase';
-import type { RefusalReason } from '../../../../domain/refusals';
+import { getRefusalMessage, type RefusalReason } from '../../../../domain/refusals';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Bid } from '../../../../domain/schemas/bid';
 import type { Team } from '../../../../domain/schemas/team';
@@ -24,7 +25,10 @@ export function useBidding(auction: Auction, team: Team) {
     isFresh: useAuctionSelector(selectIsFresh, auction.id),
     isRequestPending: request.isLoading,
     hasBidOnLot: useAuctionSelector(selectHasOwnBidOnLot, auction.id),
-    failureReason: request.error ? getFailureReason(request.error) : null,
+    failedBid:
+      request.error && request.originalArgs
+        ? { amount: request.originalArgs.amount, reason: getFailureReason(request.error) }
+        : null,
   };
 
   /** Resolves to the reason for a refusal, or to null once the server has accepted the bid. */
@@ -39,7 +43,10 @@ export function useBidding(auction: Auction, team: Team) {
       kind,
       amount,
     });
-    const reason = error ? getFailureReason(error) : null;
+    if (!error) return null;
+
+    const reason = getFailureReason(error);
+    AccessibilityInfo.announceForAccessibility(getRefusalMessage(reason, auction.format));
     if (reason === 'outbid') haptics.triggerFeedback('outbid');
     return reason;
   }

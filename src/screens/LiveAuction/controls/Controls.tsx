@@ -1,9 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { View } from 'react-native';
 import { getOpenLot, hasEnded, isBeforeStart } from '../../../../domain/auctionState';
+import { getLotRoundKey } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
 import { ActionButton } from '../../../components/Button/ActionButton';
+import { usePaneCount } from '../../../hooks/usePaneCount';
 import { useAuctionSelector } from '../../../store/hooks';
 import {
   selectAuction,
@@ -14,7 +17,6 @@ import { BidderControls } from '../bidder/BidderControls';
 import { BetweenLotsControls } from '../host/BetweenLotsControls';
 import { OpenLotControls } from '../host/OpenLotControls';
 import { StartButton } from '../host/StartButton';
-import { getLotRoundKey } from '../lotText';
 import type { OpenSheet, PaneProps } from '../sheets/liveSheet';
 
 function ExitButton({ auction }: { auction: Auction }) {
@@ -48,6 +50,7 @@ function HostControls({ auction, onOpenSheet }: { auction: Auction; onOpenSheet:
 export function Controls({ auctionId, onOpenSheet }: PaneProps) {
   const auction = useAuctionSelector(selectAuction, auctionId);
   const isHost = useAuctionSelector(selectIsHost, auctionId);
+  const paneCount = usePaneCount();
   const ownTeam = useAuctionSelector(selectOwnTeam, auctionId);
 
   function renderControls() {
@@ -60,5 +63,15 @@ export function Controls({ auctionId, onOpenSheet }: PaneProps) {
   }
 
   const controls = renderControls();
-  return controls && <View className="gap-2.5 pb-3 pt-2.5">{controls}</View>;
+  if (!controls) return null;
+  return (
+    <View
+      className={clsx(
+        'gap-2.5 pb-3 pt-2.5',
+        paneCount === 1 && '-mx-gutter border-t border-border bg-background px-gutter',
+      )}
+    >
+      {controls}
+    </View>
+  );
 }

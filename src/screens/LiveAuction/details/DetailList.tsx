@@ -13,12 +13,15 @@ import type { RootState } from '../../../store/types';
 import { layout } from '../../../theme/tokens';
 import { selectCanCorrectSales } from '../liveSelectors';
 import type { PaneProps } from '../sheets/liveSheet';
+import { PinnedLotBar } from '../stage/PinnedLotBar';
 import { DetailRow } from './DetailRow';
 import { getDetailTabs, type DetailTabName } from './detailTabs';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useDetailItems, type DetailItem } from './useDetailItems';
 
 const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingBottom: 8 };
+/** The scroll offset at which the lot card's top bid starts to leave the screen. */
+const PIN_SCROLL_OFFSET = 140;
 
 interface DetailListProps extends PaneProps {
   /** Scrolls with the list, above its tabs, and returns into view when a lot opens. */
@@ -53,56 +56,66 @@ function TabbedList({
   const { items, hasFailed } = useDetailItems(auctionId, activeTab.value, ownTeamId);
   const isResultsTab = activeTab.value === 'results';
 
+  const [isScrolledDown, setIsScrolledDown] = useState(false);
   const hasHeader = header !== undefined;
   useEffect(() => {
     if (hasHeader && currentLotId) listRef.current?.scrollToTop();
   }, [currentLotId, hasHeader]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={item => item.value.id}
-      getItemType={item => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_PADDING}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
-        <View className="gap-3 pb-1">
-          {header}
-          {tabs.length > 1 ? (
-            <SegmentedTabs<DetailTabName>
-              options={tabs}
-              value={activeTab.value}
-              onChange={setSelectedName}
-            />
-          ) : (
-            <SectionLabel>{activeTab.label}</SectionLabel>
-          )}
-          {isResultsTab && canCorrectSales && Boolean(items?.length) && (
-            <AppText variant="caption" tone="textSubtle">
-              Tap a result to correct it.
-            </AppText>
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        <ListPlaceholder
-          isLoaded={items !== undefined}
-          hasFailed={hasFailed}
-          emptyText={activeTab.emptyText}
-        />
-      }
-      renderItem={({ item, index }) => (
-        <DetailRow
-          item={item}
-          index={index}
-          unit={unit}
-          isBuyerShown={isResultsTab}
-          onOpenSheet={onOpenSheet}
+    <>
+      <FlashList
+        onScroll={event => setIsScrolledDown(event.nativeEvent.contentOffset.y > PIN_SCROLL_OFFSET)}
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.value.id}
+        getItemType={item => item.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={LIST_PADDING}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <View className="gap-3 pb-1">
+            {header}
+            {tabs.length > 1 ? (
+              <SegmentedTabs<DetailTabName>
+                options={tabs}
+                value={activeTab.value}
+                onChange={setSelectedName}
+              />
+            ) : (
+              <SectionLabel>{activeTab.label}</SectionLabel>
+            )}
+            {isResultsTab && canCorrectSales && Boolean(items?.length) && (
+              <AppText variant="caption" tone="textSubtle">
+                Tap a result to correct it.
+              </AppText>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <ListPlaceholder
+            isLoaded={items !== undefined}
+            hasFailed={hasFailed}
+            emptyText={activeTab.emptyText}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <DetailRow
+            item={item}
+            index={index}
+            unit={unit}
+            isBuyerShown={isResultsTab}
+            onOpenSheet={onOpenSheet}
+          />
+        )}
+      />
+      {hasHeader && isScrolledDown && (
+        <PinnedLotBar
+          auctionId={auctionId}
+          onPress={() => listRef.current?.scrollToTop({ animated: true })}
         />
       )}
-    />
+    </>
   );
 }
 

@@ -1,12 +1,12 @@
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import type { DocumentsById } from '../../../../domain/auctionState';
 import { COUNTDOWN_CALLS, type CountdownPhase } from '../../../../domain/countdownPhase';
+import { describeResult, getLotRoundKey, getLotTitle } from '../../../../domain/lotText';
 import type { Auction, AuctionStatus } from '../../../../domain/schemas/auction';
 import type { TopBid } from '../../../../domain/schemas/bid';
 import type { Team } from '../../../../domain/schemas/team';
 import { COUNTDOWN_SOUNDS, type SoundName } from '../../../../domain/sounds';
 import type { HapticName } from '../../../services/haptics';
-import { describeResult, getLotRoundKey, getLotTitle } from '../lotText';
 
 export interface FeedbackState {
   auction: Auction;

@@ -4,6 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { getLotTitle } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import { ActionButton } from '../../../components/Button/ActionButton';
@@ -12,11 +13,12 @@ import { useHostAction } from '../../../hooks/useHostAction';
 import { closeOpenLot, undoTopBid } from '../../../store/actions/liveActions';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectIsAwaitingBids } from '../../../store/selectors/auctionSelectors';
-import { getLotTitle } from '../lotText';
 import type { OpenSheet } from '../sheets/liveSheet';
 import { usePressLock } from '../timing/usePressLock';
 import { PauseButton, Toolbar, ToolbarButton } from './HostButtons';
 import { TeamBidControls } from './TeamBidControls';
+
+const MAX_AMOUNT_LENGTH_WITH_ICON = 9;
 
 interface OpenLotControlsProps {
   auction: Auction;
@@ -30,7 +32,7 @@ export function OpenLotControls({ auction, lot, onOpenSheet }: OpenLotControlsPr
   const isAwaitingBids = useAuctionSelector(selectIsAwaitingBids, auctionId);
   const isLocked = usePressLock(topBid?.bidId ?? 'no bid');
   const [isConfirmingUnsold, setIsConfirmingUnsold] = useState(false);
-  const topBidText = topBid && formatAuctionAmount(topBid.amount, auction.unit);
+  const topBidText = topBid ? formatAuctionAmount(topBid.amount, auction.unit) : '';
   const markUnsold = () => runHostAction(closeOpenLot(auctionId, 'unsold'));
 
   return (
@@ -55,15 +57,15 @@ export function OpenLotControls({ auction, lot, onOpenSheet }: OpenLotControlsPr
         <ActionButton
           label="Unsold"
           variant="secondary"
-          className="min-w-[104px]"
+          className="min-w-[104px] !px-3"
           isLocked={isLocked || isAwaitingBids}
           onPress={topBid ? () => setIsConfirmingUnsold(true) : markUnsold}
         />
         <ActionButton
           label={topBid ? `Sold · ${topBidText}` : 'Sold needs a bid'}
-          icon={Gavel}
+          icon={topBidText.length > MAX_AMOUNT_LENGTH_WITH_ICON ? undefined : Gavel}
           variant={topBid ? 'highlight' : 'secondary'}
-          className="flex-1"
+          className="flex-1 !px-3"
           isDisabled={!topBid}
           isPending={isAwaitingBids}
           isLocked={isLocked}

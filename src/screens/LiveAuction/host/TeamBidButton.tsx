@@ -9,15 +9,19 @@ import { TeamShield } from '../../../components/Artwork/TeamShield';
 import { AppText } from '../../../components/Text/AppText';
 import { getBidRefusal } from '../controls/teamBidding';
 
+/** Two lines at this scale fill a row of the grid. */
+const MAX_NAME_SCALE = 1.2;
+
 interface TeamBidButtonProps {
   auction: Auction;
   team: Team;
+  hasName: boolean;
   isLocked: boolean;
   onBid(amount: number): void;
 }
 
 /** A team that cannot bid is dimmed but stays pressable, so that a press shows the reason. */
-export function TeamBidButton({ auction, team, isLocked, onBid }: TeamBidButtonProps) {
+export function TeamBidButton({ auction, team, hasName, isLocked, onBid }: TeamBidButtonProps) {
   const minBid = getMinBid(auction);
   const refusal = getBidRefusal(auction, team);
   const isOwn = team.ownerUserId === auction.hostId;
@@ -29,18 +33,24 @@ export function TeamBidButton({ auction, team, isLocked, onBid }: TeamBidButtonP
       disabled={isLocked}
       onPress={isLocked ? undefined : () => onBid(minBid)}
       className={clsx(
-        'flex-row items-center justify-center gap-1.5 rounded-input border active:opacity-70',
-        isOwn ? 'px-2.5' : 'flex-1',
-        isOwn && !refusal ? 'border-action bg-action' : 'border-border',
-        !isOwn && !refusal && 'bg-surface',
+        'flex-1 items-center justify-center rounded-input border active:opacity-70',
+        hasName && 'flex-row gap-2 px-2.5',
+        isOwn ? 'border-action' : 'border-border',
+        !refusal && (isOwn ? 'bg-action' : 'bg-surface'),
       )}
     >
       <View className={refusal ? 'opacity-30' : 'opacity-100'}>
-        <TeamShield team={team} size={32} />
+        <TeamShield team={team} size={isOwn && !hasName ? 26 : 32} />
       </View>
-      {isOwn && (
-        <AppText variant="captionStrong" tone={refusal ? 'textSubtle' : 'text'}>
-          My bid
+      {(isOwn || hasName) && (
+        <AppText
+          variant={hasName ? 'captionStrong' : 'footnote'}
+          tone={refusal ? 'textSubtle' : 'text'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_NAME_SCALE}
+          className={clsx(hasName && 'flex-1 text-left')}
+        >
+          {isOwn ? 'You' : team.name}
         </AppText>
       )}
     </Pressable>

@@ -12,7 +12,7 @@ import { AppText } from '../../../components/Text/AppText';
 import { useHostAction } from '../../../hooks/useHostAction';
 import { placeBidForTeam } from '../../../store/actions/liveActions';
 import { useAuctionSelector } from '../../../store/hooks';
-import { selectOwnTeam, selectTeams } from '../../../store/selectors/auctionSelectors';
+import { selectTeamsOwnFirst } from '../liveSelectors';
 import { usePressLock } from '../timing/usePressLock';
 import { TeamBidButton } from './TeamBidButton';
 import { TeamBidSheet } from './TeamBidSheet';
@@ -21,18 +21,18 @@ import { TeamGrid } from './TeamGrid';
 /** Lets the host enter the bids of owners who bid aloud, and those of the host's own team. */
 export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }) {
   const runHostAction = useHostAction(auction.id);
-  const teams = useAuctionSelector(selectTeams, auction.id);
-  const ownTeam = useAuctionSelector(selectOwnTeam, auction.id);
+  const teams = useAuctionSelector(selectTeamsOwnFirst, auction.id);
   const [sheetKind, setSheetKind] = useState<Bid['kind'] | null>(null);
   const minBid = getMinBid(auction);
   const isLocked = usePressLock(minBid);
   const isPaused = auction.status === 'paused';
   const { teamNoun } = FORMAT_WORDING[auction.format];
 
-  const renderTeam = (team: Team) => (
+  const renderTeam = (team: Team, hasName: boolean) => (
     <TeamBidButton
       auction={auction}
       team={team}
+      hasName={hasName}
       isLocked={isLocked}
       onBid={amount =>
         runHostAction(placeBidForTeam(auction.id, { teamId: team.id, kind: 'bid', amount }))
@@ -62,10 +62,7 @@ export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }
         {auction.format === 'number' && renderSheetLink('Skip', 'skip')}
         {renderSheetLink('Custom', 'bid')}
       </View>
-      <View className="flex-row gap-1.5">
-        {ownTeam && renderTeam(ownTeam)}
-        <TeamGrid teams={teams.filter(team => team !== ownTeam)} renderTeam={renderTeam} />
-      </View>
+      <TeamGrid teams={teams} renderTeam={renderTeam} />
       {sheetKind && (
         <TeamBidSheet
           auction={auction}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { getLotTitle } from '../../../../domain/lotText';
 import { getRefusalMessage } from '../../../../domain/refusals';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Bid } from '../../../../domain/schemas/bid';
@@ -10,7 +11,6 @@ import { useAppDispatch, useAuctionSelector } from '../../../store/hooks';
 import { selectTeams } from '../../../store/selectors/auctionSelectors';
 import { CustomBidSheet } from '../controls/CustomBidSheet';
 import { getBidRefusal } from '../controls/teamBidding';
-import { getLotTitle } from '../lotText';
 import { TeamPickerSheet } from '../sheets/TeamPickerSheet';
 import { describeBidLimit } from '../teams/teamText';
 

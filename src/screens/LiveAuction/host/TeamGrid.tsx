@@ -14,11 +14,11 @@ export function TeamGrid({
   renderTeam,
 }: {
   teams: Team[];
-  renderTeam(team: Team): ReactElement;
+  renderTeam(team: Team, hasName: boolean): ReactElement;
 }) {
   const [width, setWidth] = useState(useWindowDimensions().width);
   const maxRowCount = useStageSizes().teamGridRowCount;
-  const { rowCount, columnWidth } = getTeamGridLayout({
+  const { hasNames, rowCount, columnWidth } = getTeamGridLayout({
     teamCount: teams.length,
     width,
     maxRowCount,
@@ -37,7 +37,7 @@ export function TeamGrid({
           <View style={{ width: columnWidth, paddingRight: GRID_GAP, gap: GRID_GAP }}>
             {columnTeams.map(team => (
               <View key={team.id} style={{ height: ROW_HEIGHT }}>
-                {renderTeam(team)}
+                {renderTeam(team, hasNames)}
               </View>
             ))}
           </View>

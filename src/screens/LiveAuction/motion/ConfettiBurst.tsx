@@ -8,8 +8,8 @@ const PARTICLE_COUNT = 32;
 const BURST_DURATION_MS = 2400;
 /** Multiples of this angle spread any number of particles evenly. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const SPREAD = { x: 185, y: 105 };
-const FALL_DISTANCE = 30;
+const SPREAD = { x: 185, y: 80 };
+const FALL_DISTANCE = 16;
 
 interface ParticleProps {
   index: number;

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { FadeIn } from 'react-native-reanimated';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import { getLotCount } from '../../../../domain/auctionState';
+import { getLotTitle } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import { LotAvatar } from '../../../components/Artwork/LotAvatar';
@@ -11,10 +12,10 @@ import { AppText, type TextVariant } from '../../../components/Text/AppText';
 import { Badge } from '../../../components/Text/Badge';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectLeadingTeam } from '../liveSelectors';
-import { getLotTitle } from '../lotText';
 import { Entrance } from '../motion/Entrance';
 import { FittedAmount } from '../motion/FittedAmount';
 import { DRAW_DURATION_MS, NumberReel } from '../motion/NumberReel';
+import { describeLeader } from '../teams/teamText';
 import { useStageSizes } from '../useStageSizes';
 import { CountdownCall } from './CountdownCall';
 import { CountdownRing } from './CountdownRing';
@@ -72,7 +73,7 @@ export function LotCard({ auction, lot }: LotCardProps) {
   const { topBid } = auction;
   const caption = topBid ? 'Top bid' : 'Opens at';
   const amount = formatAuctionAmount(topBid?.amount ?? lot.basePrice, auction.unit);
-  const leaderText = leadingTeam?.name ?? (topBid ? 'Confirming…' : 'No bids yet');
+  const leaderText = describeLeader(auction, leadingTeam);
 
   return (
     <SpotlightCard>
@@ -94,10 +95,10 @@ export function LotCard({ auction, lot }: LotCardProps) {
             <View className="min-h-7 flex-row items-center gap-2">
               {leadingTeam && <TeamShield team={leadingTeam} size={26} />}
               <AppText
-                variant={leadingTeam ? 'heading' : 'body'}
+                variant={leadingTeam ? 'bodyStrong' : 'body'}
                 tone={leadingTeam ? 'text' : 'textSubtle'}
-                numberOfLines={1}
-                className="shrink"
+                numberOfLines={2}
+                className="shrink text-left"
               >
                 {leaderText}
               </AppText>

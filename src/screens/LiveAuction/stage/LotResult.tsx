@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { describeResult, formatPriceRatio, getLotTitle } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import type { Team } from '../../../../domain/schemas/team';
@@ -12,7 +13,6 @@ import { useAuctionSelector } from '../../../store/hooks';
 import { selectOwnTeam } from '../../../store/selectors/auctionSelectors';
 import { getTeamColor } from '../../../theme/tokens';
 import { selectLatestBuyer } from '../liveSelectors';
-import { describeResult, formatPriceRatio, getLotTitle } from '../lotText';
 import { ConfettiBurst } from '../motion/ConfettiBurst';
 import { FittedAmount } from '../motion/FittedAmount';
 import { ResultStamp } from '../motion/ResultStamp';

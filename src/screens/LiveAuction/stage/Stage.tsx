@@ -6,6 +6,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
 import { FadeIn } from 'react-native-reanimated';
 import { getOpenLot, isBeforeStart, isRunning } from '../../../../domain/auctionState';
+import { getLotRoundKey } from '../../../../domain/lotText';
 import type { Auction, AuctionStatus } from '../../../../domain/schemas/auction';
 import type { IconComponent } from '../../../components/Button/ActionButton';
 import { useLots } from '../../../hooks/useLots';
@@ -18,7 +19,6 @@ import {
   selectIsHost,
   selectTeams,
 } from '../../../store/selectors/auctionSelectors';
-import { getLotRoundKey } from '../lotText';
 import { Entrance } from '../motion/Entrance';
 import { formatTimeToStart } from '../timing/durationText';
 import { useClockValue } from '../timing/useClockValue';

@@ -35,7 +35,7 @@ export function getLobbyNotice(
   ];
   if (scheduledAt !== null && timeToStart !== null) {
     const hostText = isHost ? 'It starts when you tap Start' : `Hosted by ${auction.hostName}`;
-    const message = `${formatStartTime(scheduledAt, now)} · ${hostText}`;
+    const message = `${formatStartTime(scheduledAt, now)}\n${hostText}`;
     return { title: `Starts in ${timeToStart}`, message, figures };
   }
   return isHost
@@ -47,7 +47,7 @@ function getProgressText(auction: Auction, isHost: boolean): Omit<Notice, 'figur
   const { lotNoun } = FORMAT_WORDING[auction.format];
   switch (auction.status) {
     case 'completed':
-      return { title: 'Auction complete', message: 'Every squad and price is in the report.' };
+      return { title: 'Auction complete', message: 'The report is ready.' };
     case 'cancelled':
       return {
         title: 'Auction cancelled',

@@ -3,14 +3,10 @@ import { View } from 'react-native';
 import { FORMAT_WORDING } from '../../../../domain/wording';
 import { SectionLabel } from '../../../components/Text/SectionLabel';
 import { useAuctionSelector } from '../../../store/hooks';
-import {
-  selectAuction,
-  selectOwnTeam,
-  selectTeams,
-} from '../../../store/selectors/auctionSelectors';
+import { selectAuction, selectOwnTeam } from '../../../store/selectors/auctionSelectors';
 import { layout } from '../../../theme/tokens';
 import { EmptyListText } from '../details/ListPlaceholder';
-import { selectLeadingTeam } from '../liveSelectors';
+import { selectLeadingTeam, selectTeamsOwnFirst } from '../liveSelectors';
 import type { PaneProps } from '../sheets/liveSheet';
 import { TeamCard } from './TeamCard';
 import { describeBidLimit } from './teamText';
@@ -24,7 +20,7 @@ export function TeamList({
   variant,
 }: PaneProps & { variant: 'strip' | 'column' }) {
   const auction = useAuctionSelector(selectAuction, auctionId);
-  const teams = useAuctionSelector(selectTeams, auctionId);
+  const teams = useAuctionSelector(selectTeamsOwnFirst, auctionId);
   const ownTeam = useAuctionSelector(selectOwnTeam, auctionId);
   const leadingTeam = useAuctionSelector(selectLeadingTeam, auctionId);
   const isStrip = variant === 'strip';
@@ -36,7 +32,7 @@ export function TeamList({
       {!isStrip && <SectionLabel>{`${teamNoun}s · Budget left`}</SectionLabel>}
       <FlashList
         horizontal={isStrip}
-        data={ownTeam ? [ownTeam, ...teams.filter(team => team !== ownTeam)] : teams}
+        data={teams}
         keyExtractor={team => team.id}
         showsHorizontalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}

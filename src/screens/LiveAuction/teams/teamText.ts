@@ -11,3 +11,8 @@ export function describeBidLimit(auction: Auction, team: Team): string {
   if (auction.skippedTeamIds.includes(team.id)) return 'Skipped';
   return `Max bid ${formatAuctionAmount(getMaxBid(auction, team), auction.unit)}`;
 }
+
+/** `leadingTeam` is undefined while the top bid is unconfirmed. */
+export function describeLeader({ topBid }: Auction, leadingTeam: Team | undefined): string {
+  return leadingTeam?.name ?? (topBid ? 'Confirming…' : 'No bids yet');
+}

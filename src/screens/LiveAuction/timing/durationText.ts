@@ -22,15 +22,18 @@ export function formatCountdown(seconds: number): string {
   return seconds < 100 ? String(seconds) : formatMinutesAndSeconds(seconds);
 }
 
-/** "3 days", "26 h 14 min" or "4:05"; null without a start time or once it has passed. */
+/** "3 days", "23 hours", "90 min" or "4:05"; null without a start time or once it has passed. */
 export function formatTimeToStart(scheduledAt: number | null, now: number): string | null {
   if (scheduledAt === null || scheduledAt <= now) return null;
   const remainingMs = scheduledAt - now;
-  if (remainingMs < millisecondsInHour)
-    return formatMinutesAndSeconds(Math.ceil(remainingMs / 1000));
   if (remainingMs >= 2 * millisecondsInDay) {
     return formatCount(Math.floor(remainingMs / millisecondsInDay), 'day');
   }
-  const totalMinutes = Math.floor(remainingMs / millisecondsInMinute);
-  return `${Math.floor(totalMinutes / 60)} h ${totalMinutes % 60} min`;
+  if (remainingMs >= 2 * millisecondsInHour) {
+    return formatCount(Math.floor(remainingMs / millisecondsInHour), 'hour');
+  }
+  if (remainingMs >= millisecondsInHour) {
+    return `${Math.floor(remainingMs / millisecondsInMinute)} min`;
+  }
+  return formatMinutesAndSeconds(Math.ceil(remainingMs / 1000));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Longer than the gap within a double tap, and than the time to notice a changed amount. */
-export const PRESS_LOCK_MS = 500;
+const PRESS_LOCK_MS = 500;
 
 /**
  * True for a moment after a control mounts and after each change of `actionKey`, which identifies

@@ -1,6 +1,6 @@
-import { formatAuctionAmount } from '../../../domain/amountFormat';
-import type { AmountUnit } from '../../../domain/schemas/auction';
-import type { Lot } from '../../../domain/schemas/lot';
+import { formatAuctionAmount } from './amountFormat';
+import type { AmountUnit } from './schemas/auction';
+import type { Lot } from './schemas/lot';
 
 const MIN_NOTABLE_PRICE_RATIO = 1.5;
 
