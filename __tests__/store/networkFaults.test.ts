@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { waitForPendingWrites } from 'firebase/firestore';
+import { onSnapshotsInSync, waitForPendingWrites } from 'firebase/firestore';
 import { createEmulatorClient } from '../../dev/emulators/emulatorClient';
 import { createPresetTokenProvider } from '../../dev/fakes/fakeStoreServices';
 import { createHeadlessServices } from '../../dev/headless/headlessServices';
@@ -140,6 +140,22 @@ test('a device notices a stalled connection, and catches up when it clears', asy
   await bidder.waitUntilSynced(auctionId);
 
   expect(bidder.getAuctionState(auctionId).teams['team-2'].spent).toBe(150);
+});
+
+test("a device's own unsent bid does not count as a snapshot from the server", async () => {
+  const { auctionId, owner } = await seedLiveRoom();
+  const { client: bidder, proxies } = await connectThroughProxies(owner, auctionId);
+  proxies.firestore.stallConnections();
+  const snapshotBeforeBid = bidder.store.getState().snapshots[auctionId];
+
+  const bidOutcome = bidder.placeBid(auctionId, 110);
+  await setImmediate();
+  await new Promise(resolve => onSnapshotsInSync(bidder.services.firebase.firestore, resolve));
+  const snapshotAfterBid = bidder.store.getState().snapshots[auctionId];
+  proxies.firestore.restoreConnections();
+  await bidOutcome;
+
+  expect(snapshotAfterBid).toBe(snapshotBeforeBid);
 });
 
 test('an offline bid is refused, not queued', async () => {

@@ -5,6 +5,8 @@ import { openNextLot } from '../../src/store/actions/liveActions';
 import { createDeniedError } from '../../src/store/listeners/subscribeWithRetry';
 import { selectAuction } from '../../src/store/selectors/auctionSelectors';
 import { selectIsDisconnected, selectIsFresh } from '../../src/store/selectors/connectionSelectors';
+import { membershipsReceived } from '../../src/store/slices/myAuctionsSlice';
+import { monitorConnection } from '../../src/store/sync/monitorConnection';
 
 describe('replay', () => {
   test('starts without a delay when the network returns', async () => {
@@ -75,6 +77,55 @@ describe('the connection state', () => {
     await bidder.setConnected(true);
 
     expect(bidder.selectValue(selectIsFresh)).toBe(false);
+  });
+});
+
+describe('the connection monitor', () => {
+  const deviceOptions = { extraTasks: { monitorConnection } };
+
+  async function stallNetwork(durationSec) {
+    for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) await advanceTimers(1000);
+  }
+
+  test('reports a stalled connection within 10 s', async () => {
+    const { host } = await openInMemoryRoom({}, deviceOptions);
+
+    await stallNetwork(10);
+
+    expect(host.selectValue(selectIsDisconnected)).toBe(true);
+  });
+
+  test('keeps an idle stream whose probes are answered', async () => {
+    const { room, host } = await openInMemoryRoom({}, deviceOptions);
+
+    await room.advanceTime(30_000);
+
+    expect(host.link.streamRestartCount).toBe(0);
+  });
+
+  test('restarts the stream without a delay when the network returns', async () => {
+    const { host } = await openInMemoryRoom({}, deviceOptions);
+    await host.setConnected(false);
+    await stallNetwork(60);
+
+    await host.setConnected(true);
+
+    expect(host.link.streamRestartCount).toBe(1);
+  });
+
+  test('lets a slow download of 5,000 lots run on after the first restart', async () => {
+    const { server, host } = await openInMemoryRoom(
+      { lots: range(5000).map(() => ({})) },
+      deviceOptions,
+    );
+    const { auction, participants } = server.state;
+    host.store.dispatch(membershipsReceived([{ auction, participant: participants.host }]));
+    await host.setConnected(false);
+    await host.setConnected(true);
+
+    await stallNetwork(45);
+
+    expect(host.link.streamRestartCount).toBe(1);
   });
 });
 

@@ -33,7 +33,8 @@ export class InMemoryDevice {
   /** Every op that was ever in this device's queue, in order. */
   enqueuedOpIds = new Set();
 
-  constructor(server, userId) {
+  constructor(server, userId, extraTasks) {
+    this.tasks = { ...SYNC_TASKS, ...extraTasks };
     this.auctionId = server.state.auction.id;
     this.link = new InMemoryLink(server, userId);
     this.services = {
@@ -57,7 +58,7 @@ export class InMemoryDevice {
           immutableCheck: false,
           serializableCheck: false,
         })
-          .prepend(createTaskMiddleware(this.services, SYNC_TASKS))
+          .prepend(createTaskMiddleware(this.services, this.tasks))
           .concat(rootApi.middleware),
     });
     this.store.subscribe(() => {

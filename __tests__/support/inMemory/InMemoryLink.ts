@@ -7,6 +7,8 @@ export class InMemoryLink {
   requests = [];
   observer = null;
   deliveredState = null;
+  probeListeners = new Set();
+  streamRestartCount = 0;
 
   constructor(server, userId) {
     this.server = server;
@@ -22,6 +24,15 @@ export class InMemoryLink {
     this.observer = observer;
     this.deliveredState = null;
     return () => {};
+  }
+
+  subscribeToProbe(listener) {
+    this.probeListeners.add(listener);
+    return () => this.probeListeners.delete(listener);
+  }
+
+  restartStream() {
+    this.streamRestartCount += 1;
   }
 
   setConnected(isConnected) {
@@ -45,7 +56,9 @@ export class InMemoryLink {
   }
 
   deliverSnapshot() {
-    if (!this.isConnected || this.deliveredState === this.server.state) return;
+    if (!this.isConnected) return;
+    this.probeListeners.forEach(listener => listener({ metadata: { fromCache: false } }));
+    if (this.deliveredState === this.server.state) return;
     this.deliveredState = this.server.state;
     this.observer.onValue(this.server.getSnapshot(this.userId));
   }

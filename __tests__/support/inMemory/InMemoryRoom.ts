@@ -14,8 +14,8 @@ class InMemoryRoom {
     this.server = new InMemoryServer(state);
   }
 
-  async addDevice(userId, { skewMs = 0 } = {}) {
-    const device = new InMemoryDevice(this.server, userId);
+  async addDevice(userId, { skewMs = 0, extraTasks = {} } = {}) {
+    const device = new InMemoryDevice(this.server, userId, extraTasks);
     device.services.clock.skewMs = skewMs;
     this.devices.push(device);
     await device.launchApp();

@@ -8,7 +8,12 @@ jest.mock('firebase/auth', () => ({
   },
 }));
 
-jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/firestore', () => ({
+  doc: link => link,
+  onSnapshot: (link, _options, listener) => link.subscribeToProbe(listener),
+  disableNetwork: async () => {},
+  enableNetwork: async link => link.restartStream(),
+}));
 
 jest.mock('firebase/functions', () => ({
   httpsCallable: (link, name) => async input => ({ data: await link.sendRequest(name, input) }),

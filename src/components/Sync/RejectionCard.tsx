@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import type { Lot } from '../../../domain/schemas/lot';
@@ -83,7 +82,6 @@ export function RejectionCard({ group, onCorrect, onDismiss }: RejectionCardProp
           <ActionButton
             label={correctionLabel}
             accessibilityLabel={`${correctionLabel}: ${lot.label}`}
-            icon={Pencil}
             size="compact"
             className="flex-1"
             onPress={() => onCorrect(lot)}

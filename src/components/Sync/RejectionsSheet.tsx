@@ -33,7 +33,7 @@ export function RejectionsSheet({
   return (
     <Sheet
       title="Changes to review"
-      subtitle="These did not go through as you entered them"
+      subtitle="These didn't go through as entered"
       onClose={onClose}
     >
       <View className="gap-3">

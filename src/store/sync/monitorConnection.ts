@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
-import { hasEnded } from '../../../domain/auctionState';
+import { getLotCount, hasEnded } from '../../../domain/auctionState';
 import { getBackoffMs } from '../backoff';
 import { connectionLost, connectionRestored, probeAnswered } from '../slices/connectionSlice';
 import type { RootState } from '../types';
@@ -11,12 +12,26 @@ const PROBE_TIMEOUT_MS = 5000;
 /** Each attempt waits longer, so that a slow link gets the time to connect. */
 const INITIAL_RECONNECT_TIMEOUT_MS = 3000;
 const MAX_RECONNECT_TIMEOUT_MS = 15_000;
+/** About 1 kB at 0.8 Mbit/s. */
+const LOT_DOWNLOAD_MS = 10;
 
 function selectNeedsHeartbeat(state: RootState): boolean {
   return Object.values(state.snapshots).some(
     ({ status, confirmedState }) =>
       status === 'loading' || (confirmedState !== null && !hasEnded(confirmedState.auction)),
   );
+}
+
+/**
+ * A probe can wait behind the lots of a hosted auction, and a restart would begin their download
+ * again. Only a stale auction extends the timeout, because its screens already say offline.
+ */
+function selectDownloadTimeMs({ myAuctions, snapshots }: RootState): number {
+  const staleMemberships = (myAuctions.memberships ?? []).filter(
+    ({ auction, participant }) =>
+      participant.role === 'host' && snapshots[auction.id]?.status === 'stale',
+  );
+  return sumBy(staleMemberships, ({ auction }) => getLotCount(auction)) * LOT_DOWNLOAD_MS;
 }
 
 /**
@@ -38,7 +53,10 @@ async function probeServer(
     () => dispatch(probeAnswered()),
   );
   try {
-    await waitUntil(state => hasResponse(state) || shouldAbort(state), timeoutMs);
+    await waitUntil(
+      state => hasResponse(state) || shouldAbort(state),
+      timeoutMs + selectDownloadTimeMs(getState()),
+    );
     return hasResponse(getState());
   } finally {
     unsubscribe();
