@@ -17,6 +17,12 @@ test.each`
   },
 );
 
+test('nothing is delivered while the device shows the big screen', () => {
+  const conditions = { permission: 'granted', isInForeground: true, isCasting: true };
+
+  expect(chooseDelivery('auction-1', conditions)).toBe('none');
+});
+
 test('a tap opens the report of an auction that has completed since', () => {
   expect(getPressRouteName({ status: 'completed' })).toBe('Report');
 });

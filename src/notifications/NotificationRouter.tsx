@@ -4,13 +4,10 @@ import { z } from 'zod';
 import { enqueueToast } from '../components/Feedback/toasts';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { bannerShown, openAuctionChanged } from '../store/slices/notificationsSlice';
+import { bannerShown, topScreenChanged } from '../store/slices/notificationsSlice';
 import { getPressRouteName } from './routing';
 
-const liveRouteSchema = z.object({
-  name: z.literal('LiveAuction'),
-  params: z.object({ auctionId: z.string() }),
-});
+const auctionParamsSchema = z.object({ auctionId: z.string() });
 
 /** Connects notifications to the screens. Home renders it, and so it lasts as long as the session. */
 export function NotificationRouter() {
@@ -19,18 +16,20 @@ export function NotificationRouter() {
   const { push, crashReporter } = useServices();
   const banner = useAppSelector(state => state.notifications.banner);
   const memberships = useAppSelector(state => state.myAuctions.memberships);
-  const openAuctionId = useNavigationState(
-    ({ routes, index }) => liveRouteSchema.safeParse(routes[index]).data?.params.auctionId ?? null,
-  );
+  const topRoute = useNavigationState(({ routes, index }) => routes[index]);
+  const topAuctionId = auctionParamsSchema.safeParse(topRoute?.params).data?.auctionId ?? null;
+  const openAuctionId = topRoute?.name === 'LiveAuction' ? topAuctionId : null;
+  const isCasting = topRoute?.name === 'CastFullScreen';
 
   // On a cold start the tap is reported while the navigator mounts, when it would drop an action.
   const [pressedAuctionId, setPressedAuctionId] = useState<string | null>(null);
 
   const openAuction = useEffectEvent((auctionId: string) => {
-    if (auctionId === openAuctionId) return;
     const membership = memberships?.find(({ auction }) => auction.id === auctionId);
+    const routeName = getPressRouteName(membership?.auction);
+    if (topRoute?.name === routeName && topAuctionId === auctionId) return;
     // Pushing keeps an edited form underneath, and never reuses another auction's screen.
-    navigation.dispatch(StackActions.push(getPressRouteName(membership?.auction), { auctionId }));
+    navigation.dispatch(StackActions.push(routeName, { auctionId }));
   });
 
   useEffect(() => {
@@ -40,8 +39,8 @@ export function NotificationRouter() {
   }, [pressedAuctionId]);
 
   useEffect(() => {
-    dispatch(openAuctionChanged(openAuctionId));
-  }, [dispatch, openAuctionId]);
+    dispatch(topScreenChanged({ openAuctionId, isCasting }));
+  }, [dispatch, openAuctionId, isCasting]);
 
   useEffect(
     () => push.onPress(setPressedAuctionId, error => crashReporter.recordError(error, 'onPress')),

@@ -52,7 +52,7 @@ function findKeyBidAlert({ name, topBid, unit }: Auction, lot: Lot): AlertConten
   return {
     kind: 'keyBid',
     title: `Key bid: ${formatAuctionAmount(topBid.amount, unit)} for ${lot.label}`,
-    body: `Up from a base price of ${formatAuctionAmount(lot.basePrice, unit)} · ${name}`,
+    body: `Base price ${formatAuctionAmount(lot.basePrice, unit)} · ${name}`,
     occurrenceKey: getLotOccurrenceKey(lot),
     dueAt: 0,
     expiresAt: Infinity,

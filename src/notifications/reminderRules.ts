@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 import { difference, partition, sortBy } from 'es-toolkit';
 import { isNoticeExpired, type StartNotice } from '../../domain/notifications/startNotices';
 import type { LocalNotification } from '../services/pushService';
-import { isAuctionVisible, type DeliveryConditions } from './routing';
+import { isSuppressedByScreen, type DeliveryConditions } from './routing';
 
 /** notifee allows 50 scheduled notifications on Android, and iOS keeps 64. */
 const MAX_SCHEDULED_COUNT = 50;
@@ -41,7 +41,7 @@ export function planReminders(inputs: ReminderInputs) {
     notice => isEnabled && receivedNoticeIds.includes(notice.id) && !isNoticeExpired(notice, now),
   );
   const firingNotices = handledNotices.filter(
-    notice => isEnabled && !isAuctionVisible(notice.auctionId, conditions),
+    notice => isEnabled && !isSuppressedByScreen(notice.auctionId, conditions),
   );
   return {
     noticesToSchedule,

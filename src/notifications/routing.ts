@@ -6,10 +6,13 @@ export interface DeliveryConditions {
   isInForeground: boolean;
   /** The auction whose Live screen is on top. */
   openAuctionId: string | null;
+  /** True while the device shows the big screen, which a whole hall may be watching. */
+  isCasting: boolean;
 }
 
-export function isAuctionVisible(auctionId: string, conditions: DeliveryConditions): boolean {
-  return conditions.isInForeground && conditions.openAuctionId === auctionId;
+export function isSuppressedByScreen(auctionId: string, conditions: DeliveryConditions): boolean {
+  const { isInForeground, isCasting, openAuctionId } = conditions;
+  return isInForeground && (isCasting || openAuctionId === auctionId);
 }
 
 /** How a notification about `auctionId` reaches the user now. */
@@ -17,7 +20,7 @@ export function chooseDelivery(
   auctionId: string,
   conditions: DeliveryConditions,
 ): 'system' | 'banner' | 'none' {
-  if (isAuctionVisible(auctionId, conditions)) return 'none';
+  if (isSuppressedByScreen(auctionId, conditions)) return 'none';
   if (conditions.permission === 'granted') return 'system';
   return conditions.isInForeground ? 'banner' : 'none';
 }

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { placeBidForTeam } from '../../../src/store/actions/liveActions';
+import { setNetworkAvailable } from '../../browser/openPreview';
 import { HeadlessClient } from '../../headless/HeadlessClient';
 import { createHeadlessServices } from '../../headless/headlessServices';
 import { mergeDocument } from '../../seed/adminDatabase';
@@ -51,6 +52,21 @@ export const scenes: Scene[] = [
         await clickButton(page, exitButton);
       }
       await captureState(page, 'account');
+    },
+  },
+  {
+    name: 'profileStates',
+    async runScene({ openApp, captureState }) {
+      const host = await seedUser({ plan: 'pro' });
+      await seedAuction({ host });
+      const page = await openApp(host);
+      await clickButton(page, /Office Premier League/);
+      await page.getByRole('button', { name: 'Pause' }).waitFor();
+      await setNetworkAvailable(page, false);
+      for (const name of ['Pause', /^Resume/, 'Back']) await clickButton(page, name);
+      await clickTab(page, 'Profile');
+      await clickButton(page, 'Sign out');
+      await captureState(page, 'unsent-changes');
     },
   },
   {

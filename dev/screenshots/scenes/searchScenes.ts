@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import type { AuctionSettings } from '../../../domain/schemas/auction';
 import { setNetworkAvailable } from '../../browser/openPreview';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
-import { mergeDocument } from '../../seed/adminDatabase';
+import { mergeDocument, readCollection } from '../../seed/adminDatabase';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
 import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
@@ -99,6 +99,21 @@ export const scenes: Scene[] = [
       await page.route(FIRESTORE_URL_PATTERN, () => {});
       await page.getByRole('searchbox').fill('premier');
       await captureState(page, 'loading');
+    },
+  },
+  {
+    name: 'searchStates',
+    async runScene({ openApp, captureState }) {
+      const user = await seedUser();
+      const listings = await readCollection('listings');
+      const hiddenHosts = Object.fromEntries(
+        listings.map(({ hostId, hostName }) => [hostId, hostName]),
+      );
+      await mergeDocument(`users/${user.id}`, { hiddenHosts });
+      const page = await openApp(user);
+      await clickTab(page, 'Search');
+      await page.getByText('Nothing on right now').waitFor();
+      await captureState(page, 'empty');
     },
   },
 ];

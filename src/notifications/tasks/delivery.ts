@@ -4,8 +4,13 @@ import type { SyncContext } from '../../store/sync/syncContext';
 import { chooseDelivery, type DeliveryConditions } from '../routing';
 
 export function getDeliveryConditions({ getState, services }: SyncContext): DeliveryConditions {
-  const { permission, openAuctionId } = getState().notifications;
-  return { permission, openAuctionId, isInForeground: services.appLifecycle.isInForeground() };
+  const { permission, openAuctionId, isCasting } = getState().notifications;
+  return {
+    permission,
+    openAuctionId,
+    isCasting,
+    isInForeground: services.appLifecycle.isInForeground(),
+  };
 }
 
 export function deliverNotification(context: SyncContext, notification: LocalNotification): void {

@@ -46,16 +46,14 @@ export function EmptyResults({ search }: { search: ListingSearch }) {
         message: `Listed auctions appear here when they are live or start within ${UPCOMING_DAY_COUNT} days.`,
       };
   return (
-    <View className="pt-8">
-      <StateMessage {...content}>
-        <ActionButton
-          label="Join with code"
-          icon={KeyRound}
-          variant="secondary"
-          onPress={() => navigation.navigate('Join')}
-        />
-      </StateMessage>
-    </View>
+    <StateMessage {...content}>
+      <ActionButton
+        label="Join with code"
+        icon={KeyRound}
+        variant="secondary"
+        onPress={() => navigation.navigate('Join')}
+      />
+    </StateMessage>
   );
 }
 

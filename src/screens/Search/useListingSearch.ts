@@ -41,7 +41,7 @@ export function useListingSearch(inputText: string) {
   }
 
   function loadNextPage() {
-    if (request.hasNextPage && !request.isFetching) request.fetchNextPage();
+    if (request.hasNextPage && !request.isFetching && !request.isError) request.fetchNextPage();
   }
 
   // While a new filter loads, `data` holds the previous results, and those that match it stay.

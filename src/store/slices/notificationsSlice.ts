@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DeliveryConditions } from '../../notifications/routing';
 import type { LocalNotification, PushPermission } from '../../services/pushService';
 import { sessionEnded } from './sessionSlice';
 
-interface NotificationsState {
+type TopScreen = Pick<DeliveryConditions, 'openAuctionId' | 'isCasting'>;
+
+interface NotificationsState extends TopScreen {
   /** Null until the operating system has been asked. */
   permission: PushPermission | null;
-  /** The auction whose Live screen is on top. */
-  openAuctionId: string | null;
   /** The start notices that the server has issued to the user. */
   receivedNoticeIds: string[];
   /** The notification that waits to be shown as an in-app banner. */
@@ -16,6 +17,7 @@ interface NotificationsState {
 const initialState: NotificationsState = {
   permission: null,
   openAuctionId: null,
+  isCasting: false,
   receivedNoticeIds: [],
   banner: null,
 };
@@ -27,8 +29,9 @@ export const notificationsSlice = createSlice({
     permissionChanged(state, { payload }: PayloadAction<PushPermission>) {
       state.permission = payload;
     },
-    openAuctionChanged(state, { payload }: PayloadAction<string | null>) {
-      state.openAuctionId = payload;
+    topScreenChanged(state, { payload }: PayloadAction<TopScreen>) {
+      state.openAuctionId = payload.openAuctionId;
+      state.isCasting = payload.isCasting;
     },
     noticeReceived(state, { payload }: PayloadAction<string>) {
       state.receivedNoticeIds.push(payload);
@@ -43,10 +46,5 @@ export const notificationsSlice = createSlice({
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const {
-  permissionChanged,
-  openAuctionChanged,
-  noticeReceived,
-  bannerRequested,
-  bannerShown,
-} = notificationsSlice.actions;
+export const { permissionChanged, topScreenChanged, noticeReceived, bannerRequested, bannerShown } =
+  notificationsSlice.actions;
