@@ -6,7 +6,7 @@ const SAMPLE_ROW_COUNT = 200;
 
 export interface Column {
   index: number;
-  /** The title, or "Column 3" for a column without one. */
+  /** The title, or the number and first value of a column without one. */
   label: string;
   hasTitle: boolean;
   kind: TitleKind | null;
@@ -23,7 +23,7 @@ export function describeColumns({ titles, rows }: ImportTable): Column[] {
     const stride = Math.ceil(allValues.length / SAMPLE_ROW_COUNT);
     return {
       index,
-      label: title || `Column ${index + 1}`,
+      label: title || `Column ${index + 1} (${allValues[0]})`,
       hasTitle: title !== '',
       kind: classifyTitle(title),
       values: allValues.filter((_value, valueIndex) => valueIndex % stride === 0),

@@ -19,12 +19,10 @@ const SAMPLE_LENGTH = 50_000;
 /** A comma as a program writes it: not before a space, and not inside a grouped number. */
 const CSV_COMMA_PATTERN = /\D,(?! )|,[^\d ]/;
 
-/** A stray quote would swallow the lines after it, so each line is parsed on its own. */
-function parseLinesSeparately(text: string, delimiter: string): string[][] {
-  return text.split('\n').map(line => {
-    const { data, errors } = Papa.parse<string[]>(line, { delimiter });
-    return errors.length > 0 ? line.split(delimiter) : (data[0] ?? []);
-  });
+/** Takes the quotes of a malformed line as part of its text. */
+function parseLine(line: string, delimiter: string): string[] {
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter });
+  return errors.length > 0 ? line.split(delimiter) : (data[0] ?? []);
 }
 
 /** Splits `text`, whose lines end in "\n". Stops once it has more than `maxRowCount` rows. */
@@ -36,19 +34,27 @@ export function parseDelimitedText(
   // Papa Parse takes a quote after a space for a literal one.
   const csvText = text.replaceAll(`${delimiter} "`, `${delimiter}"`);
   const rows: SourceRow[] = [];
-  let lineNumber = 1;
+  const addRow = (record: string[], lineNumber: number) => {
+    const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
+    if (cells.some(Boolean)) rows.push({ lineNumber, cells });
+  };
+  let nextLineNumber = 1;
   let cursor = 0;
   Papa.parse<string[]>(csvText, {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }, parser) {
-      const rowText = csvText.slice(cursor, meta.cursor);
-      const records = errors.length > 0 ? parseLinesSeparately(rowText, delimiter) : [data];
-      records.forEach((record, lineOffset) => {
-        const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCell);
-        if (cells.some(Boolean)) rows.push({ lineNumber: lineNumber + lineOffset, cells });
-      });
-      lineNumber += rowText.split('\n').length - 1;
+      const lines = csvText.slice(cursor, meta.cursor).split('\n');
+      if (errors.length === 0) {
+        addRow(data, nextLineNumber);
+      } else {
+        // A stray quote extends its cell over the following lines, so each is parsed on its own.
+        for (const [index, line] of lines.entries()) {
+          if (rows.length > maxRowCount) break;
+          addRow(parseLine(line, delimiter), nextLineNumber + index);
+        }
+      }
+      nextLineNumber += lines.length - 1;
       cursor = meta.cursor;
       if (rows.length > maxRowCount) parser.abort();
     },
@@ -91,7 +97,7 @@ export function detectDelimiter(text: string): string | null {
   if (bestCandidate?.score) return bestCandidate.delimiter;
 
   const lines = sample.split('\n').map(normalizeCell).filter(Boolean);
-  if (isTrueForMost(lines, hasListMarker)) return null;
+  if (lines.length === 1 || isTrueForMost(lines, hasListMarker)) return null;
   const isCsv =
     isTrueForMost(lines, line => CSV_COMMA_PATTERN.test(line)) && !hasSplitNumber(parseSample(','));
   return (

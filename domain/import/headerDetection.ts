@@ -10,9 +10,10 @@ const MAX_FRAGMENT_WORD_COUNT = 2;
 /** One of these alone makes no header: they also match "Tom Price" and "Chris Sale". */
 const WEAK_KINDS: TitleKind[] = ['possiblePrice', 'soldPrice', 'other'];
 
-/** A year can be a column's title; any other number is data. */
+/** A title can be a year, or "Price 2025" or "Price $000". Any other number is data. */
 function isDataValue(cell: string): boolean {
-  return (isAmountText(cell) && !/^20\d\d$/.test(cell)) || isContactDetail(cell);
+  const text = cell.replace(/^.*\bprice[\s:=-]+/i, '');
+  return (isAmountText(text) && !/^(20\d\d|\W?000)$/.test(text)) || isContactDetail(cell);
 }
 
 /** The number of different known titles in `row`; 0 if it is data or a list's title. */

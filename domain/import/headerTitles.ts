@@ -45,8 +45,9 @@ const TITLE_PATTERNS = [
   ],
   [
     'price',
-    /^((now|current|player|auction|market|avg) )*(price|cost|value|salary|amount|credits?|precio|preis|prix|prezzo|preco|valor)( points| pts)?$/,
+    /^((now|current|player|auction|market|avg) )*(price|cost|value|salary|credits?|precio|preis|prix|prezzo|preco|valor)( points| pts)?$/,
   ],
+  ['amount', /^amount$/],
   ['possiblePrice', /\b(price|cost|salary|bid)\b|^points$/],
   ['category', /^((player|element) )?(type|category|cat|grade|tier|level|categoria|nivel)$/],
   [

@@ -19,14 +19,11 @@ function hasAmounts({ values }: Column): boolean {
   );
 }
 
+/** A long column is sampled at a fixed stride, so serial numbers can step by more than 1. */
 function hasSerialNumbers({ values }: Column): boolean {
   const steps = values.slice(1).map((value, index) => Number(value) - Number(values[index]));
-  return (
-    (Number(values[0]) <= 1 &&
-      steps.length > 1 &&
-      steps.every(step => step === steps[0] && step > 0)) ||
-    isTrueForMost(steps, step => step === 1)
-  );
+  const isEvenlySpaced = steps.length > 1 && steps.every(step => step > 0 && step === steps[0]);
+  return isTrueForMost(steps, step => step === 1) || (isEvenlySpaced && Number(values[0]) <= 1);
 }
 
 /** True for plain numbers within the range that are not all round, as a list's base prices tend to be. */
@@ -65,10 +62,17 @@ function detectTitledPriceColumn(columns: Column[]): PriceDetection {
   if (basePriceColumns.length > 0) {
     return { column: basePriceColumns.find(hasAmounts) ?? basePriceColumns[0] };
   }
-  const priceColumns = columns.filter(column => column.kind === 'price');
-  if (priceColumns.length === 1 && !columns.some(hasSaleResults))
+  // Beside a team or contact details, "Amount" is more often a sale or an entry fee.
+  const isAmountPrice = !columns.some(({ kind }) => kind === 'team' || kind === 'other');
+  const priceColumns = columns.filter(
+    ({ kind }) => kind === 'price' || (kind === 'amount' && isAmountPrice),
+  );
+  if (priceColumns.length === 1 && !columns.some(hasSaleResults)) {
     return { column: priceColumns[0] };
-  const possibleColumns = columns.filter(column => column.kind === 'possiblePrice');
+  }
+  const possibleColumns = columns.filter(
+    ({ kind }) => kind === 'possiblePrice' || kind === 'amount',
+  );
   return { uncertainColumn: priceColumns[0] ?? possibleColumns.find(hasAmounts) };
 }
 

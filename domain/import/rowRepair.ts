@@ -34,12 +34,15 @@ export function alignRow(row: SourceRow, pageTitles: string[], titles: string[])
     pageTitles[index] === title ? index : pageTitles.indexOf(title),
   );
   if (sourceIndexes.every((sourceIndex, index) => sourceIndex === index)) return row;
+  if (hasCellsFrom(row, getFilledWidth(pageTitles))) {
+    const fitsFirstHeader = getFilledWidth(row.cells) === getFilledWidth(titles);
+    return fitsFirstHeader
+      ? row
+      : { ...row, problem: "This row's cells don't line up with its header" };
+  }
   return {
     ...row,
     cells: sourceIndexes.map(sourceIndex => row.cells[sourceIndex] ?? ''),
     missingColumns: range(titles.length).filter(index => sourceIndexes[index] === -1),
-    problem: hasCellsFrom(row, getFilledWidth(pageTitles))
-      ? "This row's cells don't line up with the header above it"
-      : row.problem,
   };
 }

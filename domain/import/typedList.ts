@@ -50,9 +50,11 @@ function punctuateNumbers(lines: Line[]): Line[] {
 }
 
 function splitLines(text: string): Line[] {
-  const lines = removeInvisibleCharacters(text)
-    .split('\n')
-    .flatMap((line, index) => (line.trim() ? [{ lineNumber: index + 1, text: line }] : []));
+  const lines: Line[] = [];
+  for (const [index, line] of removeInvisibleCharacters(text).split('\n').entries()) {
+    if (lines.length > MAX_SOURCE_ROW_COUNT) break;
+    if (line.trim()) lines.push({ lineNumber: index + 1, text: line });
+  }
   return punctuateNumbers(
     splitInlineNames(lines)
       .slice(0, MAX_SOURCE_ROW_COUNT + 1)

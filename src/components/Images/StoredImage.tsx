@@ -7,7 +7,7 @@ interface StoredImageProps extends ImageKey {
   style: ImageStyle;
 }
 
-/** Covers the initials beneath it once it has loaded. The white ground shows through a transparent PNG. */
+/** Covers the initials beneath it once it has loaded. A transparent PNG gets a white background. */
 export function StoredImage({ auctionId, imageId, style }: StoredImageProps) {
   const uri = useImageUri({ auctionId, imageId });
   const [undecodableImageId, setUndecodableImageId] = useState<string | null>(null);

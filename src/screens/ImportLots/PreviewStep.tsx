@@ -10,6 +10,7 @@ import type { Auction } from '../../../domain/schemas/auction';
 import type { LotDetails } from '../../../domain/schemas/lot';
 import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
 import { ActionButton } from '../../components/Button/ActionButton';
+import { IconButton } from '../../components/Button/IconButton';
 import { Banner } from '../../components/Feedback/Banner';
 import { getDefaultBasePrice } from '../../components/HostTools/lotForm';
 import { AmountField } from '../../components/Input/AmountField';
@@ -18,6 +19,7 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/Layout/Screen
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { AppText } from '../../components/Text/AppText';
 import { usePaneCount } from '../../hooks/usePaneCount';
+import { ListSummary } from './ListSummary';
 import { buildMappingFields } from './mappingFields';
 import { MappingPanel } from './MappingPanel';
 import { PreviewList } from './PreviewList';
@@ -45,6 +47,7 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
     defaultValues: { defaultBasePrice: String(getDefaultBasePrice(auction, preview.existingLots)) },
   });
   const defaultPriceText = useWatch({ control, name: 'defaultBasePrice' });
+  const defaultBasePrice = amountTextSchema.safeParse(defaultPriceText).data ?? null;
   const outcome = describeOutcome(preview);
 
   const settings = (
@@ -74,27 +77,21 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
       <ScreenHeader
         title="Check the list"
         subtitle={list.name}
-        actions={
-          <ActionButton
-            label="Change"
-            accessibilityLabel="Change list"
-            icon={Pencil}
-            variant="secondary"
-            size="compact"
-            onPress={onChangeList}
-          />
-        }
+        actions={<IconButton icon={Pencil} label="Change list" onPress={onChangeList} />}
       />
       <View className="flex-1 flex-row">
         {hasTwoPanes && (
           <View className="w-[45%]">
-            <ScreenBody>{settings}</ScreenBody>
+            <ScreenBody>
+              <ListSummary auction={auction} lots={getLotDetails(lots, defaultBasePrice ?? 0)} />
+              {settings}
+            </ScreenBody>
           </View>
         )}
         <View className="flex-1">
           <PreviewList
             preview={preview}
-            defaultBasePrice={amountTextSchema.safeParse(defaultPriceText).data ?? null}
+            defaultBasePrice={defaultBasePrice}
             unit={auction.unit}
             header={!hasTwoPanes && settings}
           />

@@ -115,7 +115,7 @@ export function SourceStep({ auction, source }: { auction: Auction; source: List
       </ScreenBody>
       <ScreenFooter>
         <ActionButton
-          label={source.hasText ? 'Check list' : 'Paste, choose or type a list'}
+          label={source.hasText ? 'Check list' : 'Add a list to continue'}
           isDisabled={!source.hasText}
           onPress={source.previewText}
         />

@@ -98,7 +98,11 @@ function buildTextFields({ columns, mapping, updateMapping }: PreviewState): Map
       'Name',
       'Which column has the names, or the first names?',
       buildColumnOptions(columns, mapping.nameColumn, nameColumn =>
-        updateMapping({ nameColumn, surnameColumn: null }),
+        updateMapping({
+          nameColumn,
+          surnameColumn: mapping.surnameColumn === nameColumn ? null : mapping.surnameColumn,
+          roleColumn: mapping.roleColumn === nameColumn ? null : mapping.roleColumn,
+        }),
       ),
     ),
     buildField(
@@ -151,11 +155,13 @@ function buildUnitField({ mapping, updateMapping }: PreviewState): MappingField 
   return buildField('Unit', 'For prices that have no unit of their own', options);
 }
 
+/** Omits the fields that leave nothing to choose, as in a list of names alone. */
 export function buildMappingFields(preview: PreviewState): MappingField[] {
+  const { sheets, columns, mapping } = preview;
+  const hasOtherColumns = columns.some(column => column.index !== mapping.nameColumn);
   return [
-    ...(preview.sheets.length > 1 ? [buildSheetField(preview)] : []),
-    ...buildTextFields(preview),
-    buildPriceField(preview),
-    ...(preview.mapping.priceColumn === null ? [] : [buildUnitField(preview)]),
+    ...(sheets.length > 1 ? [buildSheetField(preview)] : []),
+    ...(hasOtherColumns ? [...buildTextFields(preview), buildPriceField(preview)] : []),
+    ...(mapping.priceColumn === null ? [] : [buildUnitField(preview)]),
   ];
 }
