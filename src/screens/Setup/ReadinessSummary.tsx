@@ -23,8 +23,10 @@ export function ReadinessSummary({ auction, issues }: ReadinessSummaryProps) {
 
   if (!firstIssue) {
     return (
-      <View className="-my-2 min-h-11 flex-row items-center justify-center gap-2">
-        <CircleCheck size={16} color={colors.success} />
+      <View className="-my-2 min-h-11 flex-row items-center justify-center gap-2 py-1.5">
+        <View>
+          <CircleCheck size={16} color={colors.success} />
+        </View>
         <AppText variant="caption" tone="textSubtle" className="shrink">
           Ready: {formatSetupCounts(auction)}
         </AppText>

@@ -35,6 +35,11 @@ export function SplitView({ children, detail, overview }: SplitViewProps) {
   );
 }
 
+/** Marks the list row whose details are shown. It is the first child of that row's CardRow. */
+export function SelectionHighlight() {
+  return <View className="absolute inset-1 rounded-2xl bg-action/20" />;
+}
+
 interface DetailPaneProps {
   title: string;
   subtitle: string;

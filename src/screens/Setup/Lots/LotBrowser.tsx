@@ -13,8 +13,14 @@ import { CaptainsSheet } from './CaptainsSheet';
 import { LotList } from './LotList';
 import { useLotOrder } from './useLotOrder';
 
+interface LotBrowserProps {
+  auction: Auction;
+  selectedLotId: string | null;
+  onSelect(lot: Lot): void;
+}
+
 /** The search field and the lots that match it. */
-export function LotBrowser({ auction, onSelect }: { auction: Auction; onSelect(lot: Lot): void }) {
+export function LotBrowser({ auction, selectedLotId, onSelect }: LotBrowserProps) {
   const { lots, moveLot } = useLotOrder(auction.id);
   const [isPickingCaptains, setIsPickingCaptains] = useState(false);
   const [queryText, setQueryText] = useState('');
@@ -51,6 +57,7 @@ export function LotBrowser({ auction, onSelect }: { auction: Auction; onSelect(l
         <LotList
           auction={auction}
           lots={matchingLots}
+          selectedLotId={selectedLotId}
           isReorderable={auction.format !== 'number' && query === ''}
           onMove={moveLot}
           onSelect={onSelect}

@@ -9,6 +9,7 @@ import { CardRow } from '../../../components/Layout/CardRow';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectTeamsById } from '../../../store/selectors/auctionSelectors';
 import { colors } from '../../../theme/tokens';
+import { SelectionHighlight } from '../SplitView';
 import { describeLot } from './describeLot';
 
 /** In screen heights. Each mounted row has animated values, so the default of 21 is costly. */
@@ -39,12 +40,20 @@ function DragHandle({ lot, onMoveBy }: { lot: Lot; onMoveBy(offset: number): voi
 interface LotListProps {
   auction: Auction;
   lots: Lot[];
+  selectedLotId: string | null;
   isReorderable: boolean;
   onMove(fromIndex: number, toIndex: number): void;
   onSelect(lot: Lot): void;
 }
 
-export function LotList({ auction, lots, isReorderable, onMove, onSelect }: LotListProps) {
+export function LotList({
+  auction,
+  lots,
+  selectedLotId,
+  isReorderable,
+  onMove,
+  onSelect,
+}: LotListProps) {
   const teamsById = useAuctionSelector(selectTeamsById, auction.id);
   const lastIndex = lots.length - 1;
   return (
@@ -57,6 +66,7 @@ export function LotList({ auction, lots, isReorderable, onMove, onSelect }: LotL
       onReorder={({ from, to }) => onMove(from, to)}
       renderItem={({ item: lot, index }) => (
         <CardRow isFirst={index === 0} isLast={index === lastIndex}>
+          {lot.id === selectedLotId && <SelectionHighlight />}
           <LotRow
             lot={lot}
             unit={auction.unit}

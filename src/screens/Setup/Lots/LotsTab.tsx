@@ -46,7 +46,7 @@ export function LotsTab({ auction }: { auction: Auction }) {
       ) : (
         <View className="flex-1 gap-2.5 px-gutter pt-1">
           <LotsToolbar auction={auction} onAdd={startAdding} onImport={openImport} />
-          <LotBrowser auction={auction} onSelect={selectLot} />
+          <LotBrowser auction={auction} selectedLotId={selectedLotId} onSelect={selectLot} />
         </View>
       )}
       {isAdding && <LotFormSheet auction={auction} onClose={() => setIsAdding(false)} />}

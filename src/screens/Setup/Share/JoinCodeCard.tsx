@@ -46,7 +46,7 @@ function LoadedCodeCard({ auction, code }: { auction: Auction; code: string }) {
         {formatJoinCode(code)}
       </AppText>
       <AppText variant="caption" tone="textSubtle" className="text-center">
-        Anyone with this code can bid or watch, for free.
+        Anyone with this code can bid or watch.
       </AppText>
       <View className="flex-row gap-2 self-stretch pt-3">
         <ActionButton

@@ -25,7 +25,7 @@ export function ShareTab({ auction }: { auction: Auction }) {
           <ListRow
             icon={Tv}
             title="Big screen"
-            subtitle="Show the auction on a TV or projector"
+            subtitle="Show it on a TV or projector"
             onPress={() => navigation.navigate('Cast', { auctionId: auction.id })}
           />
           <ListRow

@@ -17,7 +17,7 @@ import { useActivePlan } from '../../../hooks/useActivePlan';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectTeams } from '../../../store/selectors/auctionSelectors';
 import { AuctionOverview } from '../AuctionOverview';
-import { SplitView } from '../SplitView';
+import { SelectionHighlight, SplitView } from '../SplitView';
 import { AddTeamsSheet } from './AddTeamsSheet';
 import { TeamDetails } from './TeamDetails';
 import { TeamRow } from './TeamRow';
@@ -107,6 +107,7 @@ export function TeamsTab({ auction, onOpenShareTab }: TeamsTabProps) {
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item: team, index }) => (
               <CardRow isFirst={index === 0} isLast={index === teams.length - 1}>
+                {team.id === selectedTeamId && <SelectionHighlight />}
                 <TeamRow auction={auction} team={team} onPress={() => setSelectedTeamId(team.id)} />
               </CardRow>
             )}
