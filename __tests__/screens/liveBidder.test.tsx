@@ -35,7 +35,7 @@ test('the Bid button places the amount that it shows', async () => {
   await pressButton('Bid 100');
 
   expect(await screen.findByLabelText('Top bid 100, Harbour Hawks')).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'You have the top bid' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Top bidder' })).toBeDisabled();
 });
 
 test('the Bid button ignores a press just after its amount changed', async () => {

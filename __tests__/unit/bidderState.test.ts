@@ -44,7 +44,7 @@ describe('the Bid button', () => {
     ['Paused by the host', { status: 'paused' }],
     ['Next number soon', { settings: { format: 'number' }, openLotId: undefined }],
     ['No players left', { lots: [{ result: 'unsold' }], openLotId: undefined }],
-    ['You have the top bid', { bids: [OWN_BID] }],
+    ['Top bidder', { bids: [OWN_BID] }],
     ['Insufficient budget', { bids: [{ teamId: 'team-2', amount: 800 }] }],
     [
       'Squad full',

@@ -49,6 +49,10 @@ async function captureWholeAuction(context: SceneContext) {
   await clickButton(page, 'Unsold');
   await captureState(page, 'unsold-confirm');
   await clickButton(page, 'Mark unsold');
+  await waitForText(page, 'Next player');
+  await clickButton(page, 'Pause');
+  await captureState(page, 'paused-between-lots');
+  await clickButton(page, 'Resume');
   await clickButton(page, 'Next player');
   await clickButton(page, 'Bid 100 for Harbour Hawks');
   await clickButton(page, 'Sold · 100');

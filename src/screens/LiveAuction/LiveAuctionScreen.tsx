@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isRunning } from '../../../domain/auctionState';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Team } from '../../../domain/schemas/team';
 import { RadialGlow } from '../../components/Artwork/Gradients';
@@ -40,7 +41,7 @@ function AuctionRoom({ auction }: { auction: Auction }) {
   return (
     <Screen
       isFullWidth
-      backdrop={buyer && auction.status === 'live' ? <SaleGlow buyer={buyer} /> : undefined}
+      backdrop={buyer && isRunning(auction) ? <SaleGlow buyer={buyer} /> : undefined}
     >
       <LiveHeader auction={auction} onOpenMenu={() => setSheet({ kind: 'menu' })} />
       <View className="flex-1 gap-2.5 px-gutter">

@@ -2,34 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import Cast from 'lucide-react-native/icons/cast';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { isRunning } from '../../../domain/auctionState';
-import type { Auction, AuctionStatus } from '../../../domain/schemas/auction';
+import type { Auction } from '../../../domain/schemas/auction';
 import { formatLotProgress } from '../../../domain/wording';
+import { STATUS_BADGES } from '../../components/Auction/StatusBadge';
 import { IconButton } from '../../components/Button/IconButton';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { AppText, type TextTone } from '../../components/Text/AppText';
 import { useAuctionSelector } from '../../store/hooks';
 import { selectIsHost } from '../../store/selectors/auctionSelectors';
 
-const STATUS_LABELS: Record<AuctionStatus, { label: string; tone: TextTone }> = {
-  draft: { label: 'LOBBY', tone: 'actionText' },
-  scheduled: { label: 'LOBBY', tone: 'actionText' },
-  live: { label: '● LIVE', tone: 'danger' },
-  paused: { label: 'PAUSED', tone: 'highlight' },
-  completed: { label: 'COMPLETED', tone: 'success' },
-  cancelled: { label: 'CANCELLED', tone: 'textSubtle' },
-};
-
 export function LiveHeader({ auction, onOpenMenu }: { auction: Auction; onOpenMenu(): void }) {
   const navigation = useNavigation();
   const isHost = useAuctionSelector(selectIsHost, auction.id);
-  const { label, tone } = STATUS_LABELS[auction.status];
+  const { label, tone } = STATUS_BADGES[auction.status];
   return (
     <ScreenHeader
       title={auction.name}
       subtitle={
         <>
           <AppText variant="captionStrong" tone={tone}>
-            {label}
+            {auction.status === 'live' && '● '}
+            {label.toUpperCase()}
           </AppText>
           {` · ${isRunning(auction) ? formatLotProgress(auction) : auction.sport}`}
         </>

@@ -13,12 +13,7 @@ import { TeamList } from './teams/TeamList';
  */
 export const LivePanes = memo(function LivePanesView(props: PaneProps) {
   const paneCount = usePaneCount();
-  const stage = (
-    <>
-      <Stage auctionId={props.auctionId} />
-      {paneCount === 1 && <TeamList {...props} variant="strip" />}
-    </>
-  );
+  const stage = <Stage auctionId={props.auctionId} />;
   return (
     <View className="flex-1 flex-row gap-gutter">
       {paneCount > 1 && (
@@ -30,7 +25,11 @@ export const LivePanes = memo(function LivePanesView(props: PaneProps) {
         {paneCount === 3 ? (
           <ScrollView className="flex-1">{stage}</ScrollView>
         ) : (
-          <DetailList {...props} header={stage} />
+          <DetailList
+            {...props}
+            stage={stage}
+            teamStrip={paneCount === 1 && <TeamList {...props} variant="strip" />}
+          />
         )}
         <Controls {...props} />
       </View>

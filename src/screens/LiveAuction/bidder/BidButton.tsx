@@ -36,7 +36,7 @@ export function BidButton({
       // `disabled` does not cancel a press that began before the amount changed.
       onPress={isPressable ? () => onPress() : undefined}
       className={clsx(
-        'h-16 flex-1 items-center justify-center rounded-full border px-4 active:opacity-70',
+        'h-16 flex-1 items-center justify-center rounded-full border px-3 active:opacity-70',
         canBid ? 'border-action bg-action' : disabledClass,
       )}
       style={canBid ? actionGlow : undefined}
@@ -48,6 +48,7 @@ export function BidButton({
           variant="bodyStrong"
           tone={isLeading ? 'success' : 'textSubtle'}
           numberOfLines={2}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
           className="text-center"
         >

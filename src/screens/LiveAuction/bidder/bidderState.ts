@@ -30,7 +30,7 @@ export interface BidderStatus {
 
 const REFUSAL_LABELS: Partial<Record<BidRejectReason, string>> = {
   'squad full': 'Squad full',
-  'already top bid': 'You have the top bid',
+  'already top bid': 'Top bidder',
   'already skipped': 'You skipped',
 };
 

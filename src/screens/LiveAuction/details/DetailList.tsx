@@ -18,14 +18,14 @@ import { DetailRow } from './DetailRow';
 import { getDetailTabs, type DetailTabName } from './detailTabs';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useDetailItems, type DetailItem } from './useDetailItems';
+import { useLotCardVisibility } from './useLotCardVisibility';
 
 const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingBottom: 8 };
-/** The scroll offset at which the lot card's top bid starts to leave the screen. */
-const PIN_SCROLL_OFFSET = 140;
 
 interface DetailListProps extends PaneProps {
   /** Scrolls with the list, above its tabs, and returns into view when a lot opens. */
-  header?: ReactNode;
+  stage?: ReactNode;
+  teamStrip?: ReactNode;
 }
 
 /** Omits every field that a bid changes, so that a bid re-renders no list of lots. */
@@ -38,7 +38,8 @@ type ListContext = NonNullable<ReturnType<typeof selectListContext>>;
 
 function TabbedList({
   auctionId,
-  header,
+  stage,
+  teamStrip,
   onOpenSheet,
   status,
   format,
@@ -56,17 +57,26 @@ function TabbedList({
   const { items, hasFailed } = useDetailItems(auctionId, activeTab.value, ownTeamId);
   const isResultsTab = activeTab.value === 'results';
 
-  const [isScrolledDown, setIsScrolledDown] = useState(false);
-  const hasHeader = header !== undefined;
+  const lotCard = useLotCardVisibility();
+  const hasLotCard = stage !== undefined && currentLotId !== null;
+  const isCardReplaced = hasLotCard && lotCard.isClipped;
+  const lotBar = (
+    <PinnedLotBar
+      auctionId={auctionId}
+      onPress={() => listRef.current?.scrollToTop({ animated: true })}
+    />
+  );
   useEffect(() => {
-    if (hasHeader && currentLotId) listRef.current?.scrollToTop();
-  }, [currentLotId, hasHeader]);
+    if (hasLotCard) listRef.current?.scrollToTop();
+  }, [currentLotId, hasLotCard]);
 
+  // The list spans the gutters, so that the team strip in its header scrolls to the screen's edges.
   return (
-    <>
+    <View className="-mx-gutter flex-1" onLayout={lotCard.handleLayout}>
+      {isCardReplaced && <View className="px-gutter pb-2">{lotBar}</View>}
       <FlashList
-        onScroll={event => setIsScrolledDown(event.nativeEvent.contentOffset.y > PIN_SCROLL_OFFSET)}
         ref={listRef}
+        onScroll={lotCard.handleScroll}
         data={items}
         keyExtractor={item => item.value.id}
         getItemType={item => item.type}
@@ -75,7 +85,8 @@ function TabbedList({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View className="gap-3 pb-1">
-            {header}
+            {stage && <View className={isCardReplaced ? 'hidden' : 'flex'}>{stage}</View>}
+            {teamStrip}
             {tabs.length > 1 ? (
               <SegmentedTabs<DetailTabName>
                 options={tabs}
@@ -109,21 +120,15 @@ function TabbedList({
           />
         )}
       />
-      {hasHeader && isScrolledDown && (
-        <PinnedLotBar
-          auctionId={auctionId}
-          onPress={() => listRef.current?.scrollToTop({ animated: true })}
-        />
+      {hasLotCard && !isCardReplaced && lotCard.isScrolledAway && (
+        <View className="absolute inset-x-3 top-0">{lotBar}</View>
       )}
-    </>
+    </View>
   );
 }
 
 /** The bids, the pool, the user's squad and the results, as tabs of one list. */
 export function DetailList(props: DetailListProps) {
   const context = useAppSelector(state => selectListContext(state, props.auctionId), shallowEqual);
-  // The list spans the gutters, so that the team strip in its header scrolls to the screen's edges.
-  return (
-    <View className="-mx-gutter flex-1">{context && <TabbedList {...props} {...context} />}</View>
-  );
+  return context && <TabbedList {...props} {...context} />;
 }

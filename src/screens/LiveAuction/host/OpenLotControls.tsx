@@ -2,7 +2,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import { getLotTitle } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
@@ -18,7 +18,7 @@ import { usePressLock } from '../timing/usePressLock';
 import { PauseButton, Toolbar, ToolbarButton } from './HostButtons';
 import { TeamBidControls } from './TeamBidControls';
 
-const MAX_AMOUNT_LENGTH_WITH_ICON = 9;
+const MAX_AMOUNT_LENGTH_WITH_ICON = 7;
 
 interface OpenLotControlsProps {
   auction: Auction;
@@ -30,6 +30,7 @@ export function OpenLotControls({ auction, lot, onOpenSheet }: OpenLotControlsPr
   const { id: auctionId, topBid } = auction;
   const runHostAction = useHostAction(auctionId);
   const isAwaitingBids = useAuctionSelector(selectIsAwaitingBids, auctionId);
+  const { fontScale } = useWindowDimensions();
   const isLocked = usePressLock(topBid?.bidId ?? 'no bid');
   const [isConfirmingUnsold, setIsConfirmingUnsold] = useState(false);
   const topBidText = topBid ? formatAuctionAmount(topBid.amount, auction.unit) : '';
@@ -63,7 +64,7 @@ export function OpenLotControls({ auction, lot, onOpenSheet }: OpenLotControlsPr
         />
         <ActionButton
           label={topBid ? `Sold · ${topBidText}` : 'Sold needs a bid'}
-          icon={topBidText.length > MAX_AMOUNT_LENGTH_WITH_ICON ? undefined : Gavel}
+          icon={topBidText.length * fontScale > MAX_AMOUNT_LENGTH_WITH_ICON ? undefined : Gavel}
           variant={topBid ? 'highlight' : 'secondary'}
           className="flex-1 !px-3"
           isDisabled={!topBid}

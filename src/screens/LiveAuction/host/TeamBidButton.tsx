@@ -9,7 +9,7 @@ import { TeamShield } from '../../../components/Artwork/TeamShield';
 import { AppText } from '../../../components/Text/AppText';
 import { getBidRefusal } from '../controls/teamBidding';
 
-/** Two lines at this scale fill a row of the grid. */
+/** A shield and one line at this scale fill a row of the grid. */
 const MAX_NAME_SCALE = 1.2;
 
 interface TeamBidButtonProps {
@@ -46,7 +46,7 @@ export function TeamBidButton({ auction, team, hasName, isLocked, onBid }: TeamB
         <AppText
           variant={hasName ? 'captionStrong' : 'footnote'}
           tone={refusal ? 'textSubtle' : 'text'}
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_NAME_SCALE}
           className={clsx(hasName && 'flex-1 text-left')}
         >

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 export const GRID_GAP = 6;
 const MIN_COLUMN_WIDTH = 44 + GRID_GAP;
-const MIN_NAMED_COLUMN_WIDTH = 140;
+const MIN_NAMED_COLUMN_WIDTH = 160;
 
 interface GridSpace {
   teamCount: number;

@@ -7,7 +7,7 @@ import { hasEnded } from '../../../../domain/auctionState';
 import type { Auction } from '../../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../../domain/wording';
 import { SoundSwitchRow } from '../../../components/Input/SoundSwitchRow';
-import { MenuSheet, type MenuItem } from '../../../components/Sheet/MenuSheet';
+import { MenuSheet } from '../../../components/Sheet/MenuSheet';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectIsHost, selectOwnTeam } from '../../../store/selectors/auctionSelectors';
 import { selectIsOwnTeamLocked } from '../liveSelectors';

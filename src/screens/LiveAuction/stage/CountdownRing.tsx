@@ -26,6 +26,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 8.5, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+const START_AT_TOP = { transform: [{ rotate: '-90deg' }] };
 
 /** Animates the arc to where it will be at the next change of `seconds`. */
 function useArcProps({ lotEndsAt, pausedRemainingMs, timerSec }: Auction, seconds: number) {
@@ -72,7 +73,7 @@ export function CountdownRing({ auction, size }: { auction: Auction; size: numbe
       aria-label={`${formatCount(seconds, 'second')} left`}
       style={{ width: size, height: size }}
     >
-      <View className="-rotate-90">
+      <View style={START_AT_TOP}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...RING} stroke={applyOpacity(colors.text, 0.1)} />
           {seconds > 0 && (

@@ -9,7 +9,7 @@ import { selectLeadingTeam } from '../liveSelectors';
 import { describeLeader } from '../teams/teamText';
 import { CountdownRing } from './CountdownRing';
 
-/** Keeps the open lot, its top bid and its countdown in view while the lot card is scrolled away. */
+/** Keeps the open lot, its top bid and its countdown in view while the lot card is not. */
 export function PinnedLotBar({ auctionId, onPress }: { auctionId: string; onPress(): void }) {
   const auction = useAuctionSelector(selectAuction, auctionId);
   const leadingTeam = useAuctionSelector(selectLeadingTeam, auctionId);
@@ -20,7 +20,7 @@ export function PinnedLotBar({ auctionId, onPress }: { auctionId: string; onPres
       role="button"
       accessibilityHint="Scrolls to the top"
       onPress={() => onPress()}
-      className="absolute inset-x-3 top-0 flex-row items-center gap-3 rounded-card border border-borderActive bg-surfaceRaised py-2 pl-4 pr-2.5 active:border-action"
+      className="flex-row items-center gap-3 rounded-card border border-borderActive bg-surfaceRaised py-2 pl-4 pr-2.5 active:border-action"
     >
       <View className="flex-1">
         <AppText variant="bodyStrong" numberOfLines={1} className="text-left">

@@ -5,10 +5,11 @@ import Pause from 'lucide-react-native/icons/pause';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
 import { FadeIn } from 'react-native-reanimated';
-import { getOpenLot, isBeforeStart, isRunning } from '../../../../domain/auctionState';
+import { isBeforeStart, isRunning } from '../../../../domain/auctionState';
 import { getLotRoundKey } from '../../../../domain/lotText';
 import type { Auction, AuctionStatus } from '../../../../domain/schemas/auction';
 import type { IconComponent } from '../../../components/Button/ActionButton';
+import { Banner } from '../../../components/Feedback/Banner';
 import { useLots } from '../../../hooks/useLots';
 import { usePaneCount } from '../../../hooks/usePaneCount';
 import { useServerClock } from '../../../hooks/useServerClock';
@@ -67,14 +68,24 @@ function ProgressNotice({ auction }: { auction: Auction }) {
 
 function StageContent({ auction }: { auction: Auction }) {
   if (isBeforeStart(auction)) return <Lobby auction={auction} />;
-  const lot = auction.status === 'live' ? auction.latestLot : getOpenLot(auction);
+  const lot = isRunning(auction) ? auction.latestLot : null;
   if (!lot || lot.status === 'pending') return <ProgressNotice auction={auction} />;
   return (
     <Entrance key={`${getLotRoundKey(lot)}/${lot.status}`} entering={LOT_FADE}>
       {lot.status === 'open' ? (
         <LotCard auction={auction} lot={lot} />
       ) : (
-        <LotResult auction={auction} lot={lot} />
+        <>
+          {auction.status === 'paused' && (
+            <Banner
+              icon={Pause}
+              tone="highlight"
+              title="Paused."
+              message="The auction is taking a break."
+            />
+          )}
+          <LotResult auction={auction} lot={lot} />
+        </>
       )}
     </Entrance>
   );
