@@ -1,8 +1,11 @@
 import { deburr } from 'es-toolkit';
 import type { LotDetails } from './schemas/lot';
 
+const NON_ASCII_PATTERN = /[^ -~]+/g;
+
+/** `deburr` loops over each character, which is too slow for all the text of 5,000 lots. */
 function normalizeText(text: string): string {
-  return deburr(text).toLowerCase();
+  return text.replace(NON_ASCII_PATTERN, deburr).toLowerCase();
 }
 
 /** The items whose text contains every word of `query`, ignoring case and accents. */

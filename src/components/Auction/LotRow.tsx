@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getLotTitle } from '../../../domain/lotText';
 import type { AmountUnit } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import { colors } from '../../theme/tokens';
@@ -31,23 +32,25 @@ export function LotRow({
   onPress,
 }: LotRowProps) {
   const amount = formatAuctionAmount(lot.soldPrice ?? lot.basePrice, unit);
-  const label = [lot.label, subtitle, amount].filter(Boolean).join(', ');
+  const label = [getLotTitle(lot), subtitle, amount].filter(Boolean).join(', ');
   const content = (
     <View className="min-h-[60px] flex-row items-center gap-3 py-2">
       <LotAvatar lot={lot} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong" numberOfLines={2} className="text-left">
-          {lot.label}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="text-left">
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="grow basis-28">
+          <AppText variant="bodyStrong" numberOfLines={3} className="text-left">
+            {getLotTitle(lot)}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="text-left">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="displaySmall" tone={lot.status === 'sold' ? 'highlight' : 'text'}>
+          {amount}
+        </AppText>
       </View>
-      <AppText variant="displaySmall" tone={lot.status === 'sold' ? 'highlight' : 'text'}>
-        {amount}
-      </AppText>
       {isChecked === true && <SquareCheck size={22} color={colors.actionText} />}
       {isChecked === false && <Square size={22} color={colors.textPlaceholder} />}
     </View>

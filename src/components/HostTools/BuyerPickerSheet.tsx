@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
 import { getRemainingBudget, isSquadFull } from '../../../domain/bidding';
 import { filterByQuery } from '../../../domain/lotSearch';
+import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import type { Team } from '../../../domain/schemas/team';
@@ -63,7 +64,7 @@ export function BuyerPickerSheet({
   return (
     <Sheet
       title={`Pick a ${teamNoun}`}
-      subtitle={`Who gets ${lot.label}?`}
+      subtitle={`Who gets ${getLotTitle(lot)}?`}
       isFullHeight={hasSearch}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import { useHostAction } from '../../hooks/useHostAction';
@@ -32,14 +33,14 @@ export function ReturnLotSheet({ auction, lot, onReturned, onClose }: ReturnLotS
   function returnLot() {
     const op = { type: 'returnLot', lotId: lot.id, round: lot.round } as const;
     if (!runHostAction(enqueueOp(auction.id, op))) return;
-    enqueueToast('success', `${lot.label} is ${outcome}`);
+    enqueueToast('success', `${getLotTitle(lot)} is ${outcome}`);
     onReturned();
   }
 
   return (
     <ConfirmSheet
       title={`${action}?`}
-      message={`${lot.label} will be ${outcome}, and ${refund} goes back to ${buyerName}. Other sales stand.`}
+      message={`${getLotTitle(lot)} will be ${outcome}, and ${refund} goes back to ${buyerName}. Other sales stand.`}
       confirmLabel={confirmation}
       cancelLabel="Keep the sale"
       isDestructive

@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import { FORMAT_WORDING } from '../../../domain/wording';
@@ -62,7 +63,7 @@ export function SaleSheet({ auction, lot, initialTeamId, onClose }: SaleSheetPro
   }
   return (
     <Sheet
-      title={lot.label}
+      title={getLotTitle(lot)}
       subtitle={describeLot(auction, lot)}
       hasUnsavedChanges={form.isPriceEdited}
       onClose={onClose}

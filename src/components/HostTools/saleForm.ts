@@ -9,9 +9,11 @@ import type { Team } from '../../../domain/schemas/team';
 /** A sold lot starts from its sale, the open lot from its top bid, and any other from its base. */
 export function getSaleDefaults(auction: Auction, lot: Lot, initialTeamId?: string) {
   const topBid = auction.currentLotId === lot.id ? auction.topBid : null;
+  const price = lot.soldPrice ?? topBid?.amount ?? lot.basePrice;
   return {
     teamId: initialTeamId ?? lot.soldToTeamId ?? topBid?.teamId ?? '',
-    price: String(lot.soldPrice ?? topBid?.amount ?? lot.basePrice),
+    // Other units are edited on a number pad, which has no comma.
+    price: auction.unit === 'INR' ? formatAuctionAmount(price, 'INR') : String(price),
   };
 }
 

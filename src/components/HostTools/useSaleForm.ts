@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
 import { isSquadFull } from '../../../domain/bidding';
+import { getLotTitle } from '../../../domain/lotText';
 import { subtractPurchase, type Sale } from '../../../domain/ops/sales';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
@@ -45,7 +46,7 @@ export function useSaleForm({ auction, lot, initialTeamId, onSaved }: SaleFormOp
         : assignLot(auction.id, lot, sale);
     if (!buyer || !runHostAction(action)) return;
     const price = formatAuctionAmount(sale.price, auction.unit);
-    enqueueToast('success', `${lot.label} goes to ${buyer.name} for ${price}`);
+    enqueueToast('success', `${getLotTitle(lot)} goes to ${buyer.name} for ${price}`);
     onSaved();
   }
 

@@ -16,7 +16,8 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps) {
       className={clsx(
         'border-x border-border bg-surface px-4',
         isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card border-b',
+        // Overlaps the next row, because a list can leave a gap of a pixel between two rows.
+        isLast ? 'rounded-b-card border-b' : '-mb-px pb-px',
       )}
     >
       {!isFirst && <Divider />}

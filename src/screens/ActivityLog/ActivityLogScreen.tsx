@@ -64,6 +64,11 @@ function ActivityList({ auction, scope }: { auction: Auction; scope: ActivitySco
       renderItem={({ item }) => <ActivityRow auction={auction} entry={item} now={getServerNow()} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={log.loadNextPage}
+      ListHeaderComponent={
+        <View className="px-gutter">
+          <SyncBanners auctionId={auction.id} />
+        </View>
+      }
       ListFooterComponent={
         <View className="items-center px-gutter py-4">
           {log.hasNextPage && (
@@ -89,8 +94,7 @@ export function ActivityLogScreen({ route }: RootScreenProps<'ActivityLog'>) {
       {auction => (
         <Screen>
           <ScreenHeader title="Activity" subtitle={`What the host did · ${auction.name}`} />
-          <View className="gap-3 px-gutter pb-2">
-            <SyncBanners auctionId={auctionId} />
+          <View className="px-gutter pb-2">
             <SegmentedTabs<ActivityScope> options={SCOPE_TABS} value={scope} onChange={setScope} />
           </View>
           <ActivityList key={scope} auction={auction} scope={scope} />

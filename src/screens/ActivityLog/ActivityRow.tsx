@@ -65,6 +65,7 @@ interface ActivityRowProps {
 export function ActivityRow({ auction, entry, now }: ActivityRowProps) {
   const { type, summary, issuedAt, isFirstOfDay, isLastOfDay } = entry;
   const { title, detail } = describeActivity(type, summary, auction);
+  const time = format(issuedAt, 'h:mm aaa');
   const [Icon, tone] = OP_ICONS[type];
   return (
     <View className="px-gutter">
@@ -83,15 +84,10 @@ export function ActivityRow({ auction, entry, now }: ActivityRowProps) {
           </View>
           <View className="flex-1">
             <AppText variant="bodyStrong">{title}</AppText>
-            {Boolean(detail) && (
-              <AppText variant="caption" tone="textSubtle">
-                {detail}
-              </AppText>
-            )}
+            <AppText variant="caption" tone="textSubtle">
+              {detail ? `${time} · ${detail}` : time}
+            </AppText>
           </View>
-          <AppText variant="footnote" tone="textSubtle">
-            {format(issuedAt, 'h:mm aaa')}
-          </AppText>
         </View>
       </CardRow>
     </View>

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns';
+import { orderBy } from 'es-toolkit';
 import type { OpType } from '../../../domain/schemas/op';
 import type { OpResult, OpSummary } from '../../../domain/schemas/opResult';
 
@@ -26,9 +27,9 @@ function areOnSameDay(event: ActivityEvent, otherEvent: ActivityEvent | undefine
   return otherEvent !== undefined && isSameDay(event.issuedAt, otherEvent.issuedAt);
 }
 
-/** The rows of the log, in the order of `opResults`, which is newest first. */
+/** The rows of the log, newest first in the order in which the server applied them. */
 export function buildActivityEntries(opResults: readonly OpResult[]): ActivityEntry[] {
-  const events = opResults.flatMap(listEvents);
+  const events = orderBy(opResults, ['revision', 'sequence'], ['desc', 'desc']).flatMap(listEvents);
   return events.map((event, index) => ({
     ...event,
     isFirstOfDay: !areOnSameDay(event, events[index - 1]),

@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { orderBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRetry } from '../../hooks/useRetry';
 import {
@@ -10,7 +9,7 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors/connectionSelectors';
 
-/** The loaded part of the log, newest first and live. `opResults` is undefined while it loads. */
+/** The loaded part of the log, kept live. `opResults` is undefined while it loads. */
 export function useActivityLog(filter: ActivityFilter) {
   const isOnline = useAppSelector(selectIsOnline);
   const retryConnection = useRetry();
@@ -20,10 +19,10 @@ export function useActivityLog(filter: ActivityFilter) {
     pages ? { ...filter, cursor: pages[0]?.[0] ?? null } : skipToken,
   );
 
-  const opResults = useMemo(() => {
-    const newResults = Object.values(newActivity?.value ?? {});
-    return pages && [...orderBy(newResults, ['revision', 'sequence'], ['desc']), ...pages.flat()];
-  }, [newActivity, pages]);
+  const opResults = useMemo(
+    () => pages && [...Object.values(newActivity?.value ?? {}), ...pages.flat()],
+    [newActivity, pages],
+  );
 
   function loadNextPage() {
     if (pagesQuery.isFetching) return;

@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Table from 'lucide-react-native/icons/table';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Report } from '../../../domain/report/buildReport';
 import { buildFileStem } from '../../../domain/report/fileStem';
 import { buildResultsCsvFile } from '../../../domain/report/resultsCsv';
@@ -9,17 +9,27 @@ import { ActionButton } from '../../components/Button/ActionButton';
 import { ScreenFooter } from '../../components/Layout/Screen';
 import { useServerClock } from '../../hooks/useServerClock';
 import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { loadReportImages } from './loadReportImages';
 import { buildReportHtml } from './pdf/reportHtml';
 import { useExport } from './useExport';
 
+/** In a narrower window, an icon would make its label wrap. */
+const MIN_WIDTH_WITH_ICONS = 375;
+
 export function ExportButtons({ auction, report }: { auction: Auction; report: Report }) {
   const { pdf, share } = useServices();
+  const dispatch = useAppDispatch();
   const getServerNow = useServerClock();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+
   const csvExport = useExport('CSV', () =>
     share.shareTextFile(buildResultsCsvFile(auction.name, report)),
   );
   const pdfExport = useExport('PDF', async () => {
-    const html = buildReportHtml(auction, report, getServerNow());
+    const images = await dispatch(loadReportImages(auction.id, report));
+    const html = buildReportHtml({ auction, report, images, now: getServerNow() });
     const fileName = `${buildFileStem(auction.name, 'report')}.pdf`;
     await share.shareLocalFile(await pdf.renderPdf(html, fileName));
   });
@@ -29,7 +39,7 @@ export function ExportButtons({ auction, report }: { auction: Auction; report: R
       <View className="flex-row gap-2.5">
         <ActionButton
           label="Export CSV"
-          icon={Table}
+          icon={hasIcons ? Table : undefined}
           variant="secondary"
           className="flex-1"
           isPending={csvExport.isPending}
@@ -37,7 +47,7 @@ export function ExportButtons({ auction, report }: { auction: Auction; report: R
         />
         <ActionButton
           label="Export PDF"
-          icon={FileText}
+          icon={hasIcons ? FileText : undefined}
           className="flex-1"
           isPending={pdfExport.isPending}
           onPress={pdfExport.startExport}

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -17,20 +19,27 @@ import { DuplicateAuctionSheet } from '../../components/HostTools/DuplicateAucti
 import { MenuSheet, type MenuItem } from '../../components/Sheet/MenuSheet';
 import { useAuctionSelector } from '../../store/hooks';
 import { selectIsHost } from '../../store/selectors/auctionSelectors';
+import { SaleCorrectionSheets } from './SaleCorrectionSheets';
+
+type SheetName = 'menu' | 'correct' | 'duplicate' | 'delete' | 'leave';
 
 /** The header's menu button, and the sheets that it leads to. */
 export function ReportMenu({ auction }: { auction: Auction }) {
   const navigation = useNavigation();
   const isHost = useAuctionSelector(selectIsHost, auction.id);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'duplicate' | 'delete' | 'leave' | null>(
-    null,
-  );
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
   // With `pop`, a screen that is already in the stack is returned to and not opened twice.
   const openScreen = (name: 'ActivityLog' | 'Setup' | 'Cast') =>
     navigation.navigate(name, { auctionId: auction.id }, { pop: true });
 
-  const hostItems: MenuItem[] = [
+  const hasCorrectableSale = auction.lotCounts.sold > 0 && auction.status !== 'cancelled';
+  const hostItems: MenuItem[] = compact([
+    hasCorrectableSale && {
+      title: 'Correct a sale',
+      icon: Pencil,
+      onPress: () => setOpenSheet('correct'),
+    },
     { title: 'Big screen', icon: Tv, onPress: () => openScreen('Cast') },
     { title: 'Setup', icon: Settings2, onPress: () => openScreen('Setup') },
     { title: 'Duplicate for next season', icon: Copy, onPress: () => setOpenSheet('duplicate') },
@@ -42,7 +51,7 @@ export function ReportMenu({ auction }: { auction: Auction }) {
       isDisabled: !canDelete(auction),
       onPress: () => setOpenSheet('delete'),
     },
-  ];
+  ]);
   const leaveItem: MenuItem = {
     title: 'Leave auction',
     icon: LogOut,
@@ -60,6 +69,7 @@ export function ReportMenu({ auction }: { auction: Auction }) {
       {openSheet === 'menu' && (
         <MenuSheet title={auction.name} items={items} onClose={closeSheet} />
       )}
+      {openSheet === 'correct' && <SaleCorrectionSheets auction={auction} onClose={closeSheet} />}
       {openSheet === 'duplicate' && (
         <DuplicateAuctionSheet auction={auction} onClose={closeSheet} />
       )}

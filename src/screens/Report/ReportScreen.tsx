@@ -1,4 +1,4 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -52,7 +52,7 @@ function EmptyReport({ auction }: { auction: Auction }) {
       };
   return (
     <ScreenBody>
-      <StateMessage icon={ChartBar} {...wording} />
+      <StateMessage icon={ChartColumn} {...wording} />
     </ScreenBody>
   );
 }
@@ -60,8 +60,9 @@ function EmptyReport({ auction }: { auction: Auction }) {
 function AuctionReport({ auction }: { auction: Auction }) {
   const { report, hasFailed } = useReport(auction.id);
   const ownTeam = useAuctionSelector(selectOwnTeam, auction.id);
-  const now = useServerClock()();
+  const getServerNow = useServerClock();
   const [sharedSquad, setSharedSquad] = useState<Squad | null>(null);
+  const now = getServerNow();
   const ownSquad = report?.squads.find(squad => squad.team.id === ownTeam?.id);
 
   function renderContent() {
@@ -93,9 +94,7 @@ function AuctionReport({ auction }: { auction: Auction }) {
           </>
         }
       />
-      <View className="gap-2 px-gutter pb-2">
-        <SyncBanners auctionId={auction.id} />
-      </View>
+      <View className="px-gutter pb-2">{report && <SyncBanners auctionId={auction.id} />}</View>
       {renderContent()}
       {sharedSquad && (
         <SquadShareSheet

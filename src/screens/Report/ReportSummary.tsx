@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Radio from 'lucide-react-native/icons/radio';
 import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getLotTitle } from '../../../domain/lotText';
 import type { Report, ReportSale } from '../../../domain/report/buildReport';
 import type { AmountUnit, Auction } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
@@ -15,7 +16,12 @@ function StatusBanner({ auction: { status, format, lotCounts } }: { auction: Auc
   if (status === 'completed') return null;
   if (status === 'cancelled') {
     return (
-      <Banner icon={Ban} tone="danger" title="Cancelled." message="These sales came before that." />
+      <Banner
+        icon={Ban}
+        tone="danger"
+        title="Cancelled."
+        message="These are the results up to then."
+      />
     );
   }
   const remainingCount = lotCounts.pending + lotCounts.open;
@@ -34,17 +40,17 @@ function HighestSaleCard({ sale, unit }: { sale: ReportSale; unit: AmountUnit })
   return (
     <SpotlightCard
       accessible
-      aria-label={`Highest sale: ${sale.lot.label} to ${sale.team.name} for ${price}`}
-      className="flex-row items-center gap-3.5 p-[18px]"
+      aria-label={`Highest sale: ${getLotTitle(sale.lot)} to ${sale.team.name} for ${price}`}
+      className="flex-row items-center gap-3 p-4"
     >
       <LotAvatar lot={sale.lot} size={56} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="max-w-full">
           <AppText variant="label" tone="highlight">
             Highest sale
           </AppText>
           <AppText variant="displayMedium" numberOfLines={3} className="text-left uppercase">
-            {sale.lot.label}
+            {getLotTitle(sale.lot)}
           </AppText>
           <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="text-left">
             {sale.team.name}
@@ -70,7 +76,7 @@ export function ReportSummary({ auction, report }: { auction: Auction; report: R
             key={label}
             accessible
             aria-label={`${label}: ${value}`}
-            className="min-w-24 grow px-3.5 py-3"
+            className="min-w-20 grow px-3.5 py-3"
           >
             <AppText variant="displayMedium">{value}</AppText>
             <AppText variant="caption" tone="textSubtle">

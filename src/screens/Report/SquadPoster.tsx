@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { View } from 'react-native';
 import { formatAuctionAmount, formatInteger } from '../../../domain/amountFormat';
+import { getLotTitle } from '../../../domain/lotText';
 import type { ReportSale, Squad } from '../../../domain/report/buildReport';
 import type { AmountUnit, Auction } from '../../../domain/schemas/auction';
 import { BrandMark } from '../../components/Artwork/BrandMark';
@@ -19,8 +20,8 @@ function PosterRow({ sale: { lot, price }, unit }: { sale: ReportSale; unit: Amo
     <View className="flex-row items-center gap-2.5 border-b border-text/10 py-1">
       <LotAvatar lot={lot} size={26} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <AppText variant="captionStrong" numberOfLines={2} className="max-w-full text-left">
-          {lot.label}
+        <AppText variant="captionStrong" className="max-w-full text-left">
+          {getLotTitle(lot)}
         </AppText>
         <AppText variant="footnote" tone="textSubtle" numberOfLines={1} className="max-w-full">
           {lot.role}

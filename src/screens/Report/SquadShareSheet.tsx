@@ -11,8 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import { SquadPoster } from './SquadPoster';
 import { useExport } from './useExport';
 
-/** With a larger squad, the image scrolls by itself and the button stays in view. */
-const MAX_INLINE_SALE_COUNT = 5;
+const CENTERED_CONTENT = { flexGrow: 1, justifyContent: 'center' } as const;
 
 interface SquadShareSheetProps {
   auction: Auction;
@@ -27,16 +26,14 @@ export function SquadShareSheet({ auction, squad, onClose }: SquadShareSheetProp
     const fileName = `${buildFileStem(squad.team.name, 'squad')}.png`;
     await share.shareLocalFile(await viewCapture.captureView(posterRef, fileName));
   });
-  const isLargeSquad = squad.sales.length > MAX_INLINE_SALE_COUNT;
 
-  const poster = (
-    <View className="w-full max-w-[420px] self-center overflow-hidden rounded-card border border-border">
-      <SquadPoster ref={posterRef} auction={auction} squad={squad} />
-    </View>
-  );
   return (
-    <Sheet title="Share squad" isFullHeight={isLargeSquad} onClose={onClose}>
-      {isLargeSquad ? <BottomSheetScrollView>{poster}</BottomSheetScrollView> : poster}
+    <Sheet title="Share squad" isFullHeight onClose={onClose}>
+      <BottomSheetScrollView contentContainerStyle={CENTERED_CONTENT}>
+        <View className="w-full max-w-[420px] self-center overflow-hidden rounded-card border border-border">
+          <SquadPoster ref={posterRef} auction={auction} squad={squad} />
+        </View>
+      </BottomSheetScrollView>
       <ActionButton
         label="Share image"
         icon={Share}

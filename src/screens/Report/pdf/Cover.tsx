@@ -2,11 +2,12 @@
 /** @jsxImportSource preact */
 import { format } from 'date-fns';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
+import { getLotTitle } from '../../../../domain/lotText';
 import type { Report } from '../../../../domain/report/buildReport';
 import type { Auction } from '../../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../../domain/wording';
 import { listKeyFigures } from '../reportWording';
-import { PrintedBrandMark } from './artwork';
+import { PrintedAvatar, PrintedBrandMark } from './artwork';
 
 function describeStatus({ status, endedAt }: Auction, now: number): string {
   if (endedAt === null) return `Results so far, ${format(now, 'd MMMM yyyy, h:mm aaa')}`;
@@ -38,10 +39,11 @@ export function Cover({ auction, report, now }: { auction: Auction; report: Repo
       </div>
       {highestSale && (
         <div class="card highest-sale row">
+          <PrintedAvatar lot={highestSale.lot} />
           <div class="grow">
             <p class="label">Highest sale</p>
             <p class="display uppercase one-line">
-              <bdi>{highestSale.lot.label}</bdi>
+              <bdi>{getLotTitle(highestSale.lot)}</bdi>
             </p>
             <p class="subtle one-line">
               <bdi>{highestSale.team.name}</bdi>

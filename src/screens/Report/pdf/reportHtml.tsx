@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import { renderToString } from 'preact-render-to-string';
 import type { Report } from '../../../../domain/report/buildReport';
 import type { Auction } from '../../../../domain/schemas/auction';
-import { PrintedShield } from './artwork';
+import { ImageSymbols, PrintedShield, type PdfImage } from './artwork';
 import { Cover } from './Cover';
 import { paginateTables, type TablePart } from './paginateTables';
 import { buildReportTables, type PdfTable } from './reportTables';
@@ -52,8 +52,15 @@ function TableSection({ table, startIndex, endIndex }: TablePart<PdfTable>) {
   );
 }
 
+interface ReportContent {
+  auction: Auction;
+  report: Report;
+  images: PdfImage[];
+  now: number;
+}
+
 /** The printable report. Preact renders it, because it needs no DOM and escapes every value. */
-export function buildReportHtml(auction: Auction, report: Report, now: number): string {
+export function buildReportHtml({ auction, report, images, now }: ReportContent): string {
   const pages = paginateTables(buildReportTables(auction, report));
   const html = renderToString(
     <html lang="en">
@@ -63,6 +70,7 @@ export function buildReportHtml(auction: Auction, report: Report, now: number): 
         <style>{STYLESHEET}</style>
       </head>
       <body>
+        <ImageSymbols images={images} />
         {pages.map((tableParts, pageIndex) => (
           <div class="page">
             <main>

@@ -88,7 +88,7 @@ function buildTopSalesTable({ topSales }: Report, auction: Auction): PdfTable {
     title: 'Top sales',
     columns: [
       { heading: FORMAT_WORDING[auction.format].capitalizedLotNoun },
-      { heading: 'Bought by' },
+      { heading: 'Bought by', width: 288 },
       defineNumericColumn('Price'),
     ],
     rows: topSales.map(({ lot, team, price }) => [

@@ -44,7 +44,7 @@ h1 { font-size: 34px; line-height: 36px; }
 .card { padding: 10px 14px; border-radius: 12px; border: 1px solid ${printColors.border}; }
 .card .display { font-size: 24px; line-height: 30px; }
 .figure { flex: auto; white-space: nowrap; }
-.highest-sale { border-color: ${colors.action}; background: ${printColors.tint}; }
+.highest-sale { gap: 14px; border-color: ${colors.action}; background: ${printColors.tint}; }
 .highest-sale .label { color: ${printColors.accent}; }
 .highest-sale .price { font-size: 36px; color: ${printColors.accent}; }
 
