@@ -60,6 +60,10 @@ describe('layout', () => {
     expect(labels).toEqual(['Arjun', 'Sam', 'Tom', 'Mei']);
   });
 
+  test('keeps a leading number that only one name has', () => {
+    expect(previewLines('Team,Price', '1. FC Köln,5', 'Mainz,5').labels[0]).toBe('1. FC Köln');
+  });
+
   test('a stray quote does not affect the rows after it', () => {
     expect(previewLines('Name,Price', '"Big" Tom,5', 'Sam,7').labels).toEqual(['"Big" Tom', 'Sam']);
   });
@@ -101,6 +105,7 @@ describe('base prices', () => {
   test.each([
     ['the base price beside a sold price', 'Name,Sold Price,Base Price\nArjun,900,500', 500],
     ['the unit in a title', 'name,price_lakh,base_lakh\nArjun,900,20', 2_000_000],
+    ['no unit from an example in a title', 'Name,Base price (at least 10 K)\nArjun,20000', 20_000],
     ['the unit in a note', 'All prices in crores\nName,Price\nArjun,1.5', 15_000_000],
     ['an unquoted grouped number', 'Name,Price\nArjun,2,00,000', 200_000],
     ['an unquoted grouped number without a header', 'Arjun,Batter,1,500\nSam,Bowler,200', 1500],
@@ -129,6 +134,12 @@ describe('base prices', () => {
       priceColumn: null,
       priceWarning: expect.stringContaining('"Price"'),
     });
+  });
+
+  test('does not scale a full amount under a title in lakh', () => {
+    const { problems } = previewLines('Name,Price (Lakh)', 'Arjun,2000000');
+
+    expect(problems[0].message).toContain('looks like a full amount');
   });
 
   test('applies the default base price to an empty cell but not to 0', () => {

@@ -158,7 +158,10 @@ describe('Photos', () => {
 
     await pressButton('Add photo');
 
-    expect(await screen.findByText('Choose a JPEG or PNG picture')).toBeOnTheScreen();
+    // The modal sheet hides its siblings, the toast among them, from queries.
+    expect(
+      await screen.findByText('Choose a JPEG or PNG picture', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   test('disables the upload while offline and says why', async () => {

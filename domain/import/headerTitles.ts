@@ -91,7 +91,8 @@ export function isNameTitle(title: string): boolean {
 
 /** The scale that a column's title names: "base_lakh", "Price (₹ Cr)", "Cost $ (000)". */
 export function findTitleMultiplier(title: string): number | undefined {
-  return splitWords(title)
+  // In "Base price (at least 10 K)" the scale belongs to the example, not to the column.
+  return splitWords(title.replace(/\b[1-9]\d{0,2} [a-z]+/gi, ''))
     .map(word => (/^000s?$/.test(word) ? 1000 : findScaleMultiplier(word)))
     .find(Boolean);
 }

@@ -1,19 +1,16 @@
 import { compact } from 'es-toolkit';
-import { hasScaleWord, parseAmount, type ParsedAmount } from '../amountParsing';
 import { MAX_NAME_LENGTH } from '../limits';
 import type { LotDetails } from '../schemas/lot';
-import { hasLetter, isContactDetail, isPhoneNumber } from './cellPatterns';
+import { hasLetter, isContactDetail, isTrueForMost } from './cellPatterns';
 import type { ColumnMapping } from './columnDetection';
 import { findFallbackNameColumns } from './fallbackNames';
-import { removeListMarker } from './listMarkers';
+import { hasListMarker, removeListMarker } from './listMarkers';
+import { createPriceParser } from './priceCells';
 import { getColumnValues, getFilledCells, type SourceRow } from './sourceRows';
 import type { ImportTable } from './table';
 
 /** What a decoder puts in place of bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
-const MIN_PHONE_NUMBER_LENGTH = 10;
-const MIN_SCALED_PRICE_SHARE = 0.6;
-const MAX_PLAUSIBLE_PRICE_RATIO = 100;
 
 export interface PreviewLot extends Omit<LotDetails, 'basePrice'> {
   lineNumber: number;
@@ -45,7 +42,7 @@ function readMappedCells(
   const name = compact([nameColumn, mapping.surnameColumn].map(readCell)).join(' ');
   const role = readCell(mapping.roleColumn);
   return {
-    label: removeListMarker(name).normalize(),
+    label: name.normalize(),
     role: /^([-–—?]*|n\/?a|none|null)$/i.test(role) ? null : role.normalize(),
     priceText: readCell(mapping.priceColumn),
   };
@@ -80,40 +77,19 @@ function findMissingColumnProblem(row: SourceRow, table: ImportTable, mapping: C
     : `The header above this row has no "${table.titles[index]}" column`;
 }
 
-/** Among "2 Cr" and "50 L", a bare "75" has probably lost its unit. 0 where prices have no units. */
-function getMinPlausiblePrice({ rows }: ImportTable, { priceColumn }: ColumnMapping): number {
-  const priceTexts = priceColumn === null ? [] : getColumnValues(rows, priceColumn);
-  const scaledAmounts = priceTexts.filter(hasScaleWord).flatMap(text => {
-    const parsed = parseAmount(text);
-    return parsed.ok ? parsed.amount : [];
-  });
-  if (scaledAmounts.length <= priceTexts.length * MIN_SCALED_PRICE_SHARE) return 0;
-  return Math.min(...scaledAmounts) / MAX_PLAUSIBLE_PRICE_RATIO;
-}
-
-function parsePrice(text: string, multiplier: number, minPlausiblePrice: number): ParsedAmount {
-  if (text.length >= MIN_PHONE_NUMBER_LENGTH && isPhoneNumber(text)) {
-    return { ok: false, message: 'The base price looks like a phone number' };
-  }
-  const parsed = parseAmount(text, multiplier);
-  if (parsed.ok && /^[1-9][\d.]*$/.test(text) && parsed.amount < minPlausiblePrice) {
-    return { ok: false, message: `"${text}" has no unit, unlike the other prices. Add its unit` };
-  }
-  if (!parsed.ok && multiplier === 1 && /^[$€£₹]?\d*\.\d{1,2}$/.test(text)) {
-    return { ok: false, message: `${parsed.message}. Choose the unit of the prices` };
-  }
-  return parsed;
-}
-
 /** Turns each row into a lot or a problem. Only the mapped columns reach a lot. */
 export function buildPreview(table: ImportTable, mapping: ColumnMapping): ImportPreview {
-  const minPlausiblePrice = getMinPlausiblePrice(table, mapping);
+  const readColumn = (index: number | null) =>
+    index === null ? [] : getColumnValues(table.rows, index);
+  const parsePrice = createPriceParser(readColumn(mapping.priceColumn), mapping.priceMultiplier);
+  const hasNumberedNames = isTrueForMost(readColumn(mapping.nameColumn), hasListMarker);
   const fallbackNameColumns = findFallbackNameColumns(table, mapping.nameColumn);
   const preview: ImportPreview = { lots: [], problems: [], fallbackNameColumns };
   for (const row of table.rows) {
     const { lineNumber } = row;
     const mappedCells = readMappedCells(row, mapping, fallbackNameColumns);
-    const { label, role, priceText } = mappedCells;
+    const { role, priceText } = mappedCells;
+    const label = hasNumberedNames ? removeListMarker(mappedCells.label) : mappedCells.label;
     const addProblem = (message: string) =>
       preview.problems.push({
         lineNumber,
@@ -122,10 +98,10 @@ export function buildPreview(table: ImportTable, mapping: ColumnMapping): Import
       });
 
     const message =
-      row.problem ?? findMissingColumnProblem(row, table, mapping) ?? findTextProblem(mappedCells);
-    const price = priceText
-      ? parsePrice(priceText, mapping.priceMultiplier, minPlausiblePrice)
-      : null;
+      row.problem ??
+      findMissingColumnProblem(row, table, mapping) ??
+      findTextProblem({ label, role, priceText });
+    const price = priceText ? parsePrice(priceText) : null;
     if (message) addProblem(message);
     else if (price && !price.ok) addProblem(price.message);
     else preview.lots.push({ lineNumber, label, role, basePrice: price?.amount ?? null });

@@ -5,6 +5,7 @@ import type { AuctionFixture } from '../../fixtures/auctionFixtures';
 import { getPlayerName } from '../../fixtures/sampleNames';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
+import { renderSampleImage } from '../sampleImages';
 import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
 
 const ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper'];
@@ -19,11 +20,6 @@ const SIGN_UP_FORM = [
   'Priya Nair,0000000006,Batter,20 to 30',
   ...range(90).map(index => `${getPlayerName(index % 89)},,${ROLES[index % ROLES.length]},20`),
 ].join('\n');
-
-const PORTRAIT_SVG = `<rect width="40" height="40" fill="#2E7D6B"/><ellipse cx="20" cy="42" rx="16" ry="14" fill="#F2F2F2"/>
-  <circle cx="20" cy="18" r="9" fill="#C68A5E"/><path d="M11 16a9 9 0 0 1 18 0h5v1H11z" fill="#14284B"/>`;
-const LOGO_SVG = `<rect width="40" height="40" fill="#14284B"/>
-  <path d="M20 7l4 9 9 1-7 6 2 10-8-5-8 5 2-10-7-6 9-1z" fill="#FFD34D"/>`;
 
 async function openSetup({ openApp }: SceneContext, fixture: AuctionFixture = {}) {
   const host = await seedUser({ plan: 'pro' });
@@ -60,10 +56,8 @@ function chooseList(page: Page, name: string, text: string) {
   });
 }
 
-async function renderPng({ browser }: SceneContext, svgContent: string) {
-  const page = await browser.newPage({ viewport: { width: 800, height: 800 } });
-  await page.setContent(`<body style="margin:0"><svg viewBox="0 0 40 40">${svgContent}</svg>`);
-  return { name: 'image.png', mimeType: 'image/png', buffer: await page.screenshot() };
+function chooseImage(page: Page, buttonName: string, buffer: Buffer) {
+  return chooseFile(page, buttonName, { name: 'image.png', mimeType: 'image/png', buffer });
 }
 
 export const scenes: Scene[] = [
@@ -121,22 +115,20 @@ export const scenes: Scene[] = [
     name: 'images',
     async runScene(context) {
       const { captureState } = context;
-      const [logo, portrait] = [
-        await renderPng(context, LOGO_SVG),
-        await renderPng(context, PORTRAIT_SVG),
-      ];
+      const logo = await renderSampleImage(context.browser, 'logo');
+      const portrait = await renderSampleImage(context.browser, 'portrait');
       const page = await openSetup(context);
       await clickButton(page, /Harbour Hawks/);
       await clickButton(page, /^Edit team/);
       await captureState(page, 'no-logo');
-      await chooseFile(page, 'Add logo', logo);
+      await chooseImage(page, 'Add logo', logo);
       await page.getByRole('button', { name: 'Remove logo' }).waitFor();
       await captureState(page, 'logo');
       await clickButton(page, 'Close');
       await clickTab(page, /Lots/);
       await clickButton(page, /^Arjun Mehta,/);
       await clickButton(page, 'Edit player');
-      await chooseFile(page, 'Add photo', portrait);
+      await chooseImage(page, 'Add photo', portrait);
       await clickButton(page, 'Remove photo');
       await captureState(page, 'remove-photo');
       await clickButton(page, 'Keep');
