@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../../dev/seed/adminDatabase';
+import { seedAuction } from '../../dev/seed/seedAuction';
+import { seedUser } from '../../dev/seed/seedUser';
 import { formatJoinCode } from '../../domain/invitation';
-import { fillField, pressButton, pressControl } from '../support/renderApp';
+import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { expectStoredDocuments, openSetup } from '../support/setupScreen';
 
 const OWNER = { id: 'owner', displayName: 'Dev Patel' };
@@ -187,6 +189,22 @@ describe('Share', () => {
     await expectStoredDocuments(auctionId, 'teams', [{ ownerUserId: null }, {}]);
     expect(await readDocument(`auctions/${auctionId}/participants/${OWNER.id}`)).toBeUndefined();
   });
+});
+
+test('Setup of a running auction keeps a team with a purchase from being removed', async () => {
+  const host = await seedUser({ plan: 'pro' });
+  await seedAuction({ host, lots: [{ result: { teamId: 'team-1', price: 100 } }, {}] });
+  await renderSignedInApp(host);
+  await pressButton(/Office Premier League/);
+  await pressButton('Auction menu');
+  await pressButton('Setup');
+  await screen.findByText('Setup · live');
+
+  await pressButton(/Harbour Hawks/);
+
+  expect(
+    await screen.findByRole('button', { name: /This team has bought players/ }),
+  ).toBeDisabled();
 });
 
 describe('menu', () => {

@@ -137,6 +137,7 @@ test.each([
   ['Office League', 'Office League 2'],
   ['Office League Season 9', 'Office League Season 10'],
   ['Office League 2026/27', 'Office League 2027/28'],
+  ['Office League 07', 'Office League 08'],
   ['Office T20', 'Office T20 2'],
 ])('the season after "%s" is "%s"', (name, expected) => {
   expect(getNextSeasonName(name)).toBe(expected);

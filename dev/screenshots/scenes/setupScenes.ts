@@ -119,6 +119,33 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'setup-running',
+    devices: ['phone', 'tabletLandscape'],
+    async runScene({ openApp, captureState }) {
+      const host = await seedUser({ plan: 'pro' });
+      await seedAuction({
+        ...LEAGUE,
+        host,
+        status: 'paused',
+        lots: buildPlayerPool({ roles: ROLES, lotCount: 30, closedCount: 5, teamCount: 3 }),
+        openLotId: 'lot-6',
+      });
+      const page = await openApp(host);
+      await clickButton(page, /Office Premier League/);
+      await clickButton(page, 'Auction menu');
+      await clickButton(page, 'People');
+      await captureState(page, 'participants');
+      await clickButton(page, 'Close');
+      await clickButton(page, 'Auction menu');
+      await clickButton(page, 'Setup');
+      await clickTab(page, /Lots/);
+      await captureState(page, 'lots');
+      await clickTab(page, /Teams/);
+      await clickButton(page, /Harbour Hawks/);
+      await captureState(page, 'team-details');
+    },
+  },
+  {
     name: 'setup-team-auction',
     async runScene({ openApp, captureState }) {
       const page = await openSetup(openApp, { settings: { format: 'team' }, teams: [], lots: [] });

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import { FORMAT_WORDING } from '../../../domain/wording';
@@ -34,7 +35,7 @@ function SingleLotFormSheet({ auction, lot, onClose }: LotFormSheetProps) {
 
   return (
     <Sheet
-      title={lot ? `Edit ${lotNoun}${isNumber ? ` ${lot.label}` : ''}` : `New ${lotNoun}`}
+      title={lot ? `Edit ${getLotTitle(lot)}` : `New ${lotNoun}`}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
     >

@@ -5,6 +5,6 @@ const SEASON_PATTERN = /\b\d{1,4}([/-]\d{2,4})?$/;
 export function getNextSeasonName(name: string): string {
   if (!SEASON_PATTERN.test(name)) return `${name} 2`;
   return name.replace(SEASON_PATTERN, season =>
-    season.replace(/\d+/g, digits => String(Number(digits) + 1)),
+    season.replace(/\d+/g, digits => String(Number(digits) + 1).padStart(digits.length, '0')),
   );
 }

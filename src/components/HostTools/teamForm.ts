@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { amountTextSchema } from '../../../domain/amountParsing';
 import { getRefusalMessage } from '../../../domain/refusals';
 import type { AuctionFormat } from '../../../domain/schemas/lot';

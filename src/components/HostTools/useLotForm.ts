@@ -29,7 +29,7 @@ export function useLotForm(auction: Auction, lot: Lot | undefined, onSaved: () =
         ? enqueueOp(auction.id, { type: 'updateLot', lotId: lot.id, changes: details })
         : addLots(auction.id, [details]),
     );
-    if (isQueued) enqueueToast('success', `${details.label} ${lot ? 'saved' : 'added'}`);
+    if (isQueued) enqueueToast('success', lot ? 'Changes saved' : `${details.label} added`);
     return isQueued;
   }
 

@@ -5,6 +5,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { formatAuctionAmount, formatInteger } from '../../../../domain/amountFormat';
+import { getLotTitle } from '../../../../domain/lotText';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot, LotStatus } from '../../../../domain/schemas/lot';
 import { FORMAT_WORDING } from '../../../../domain/wording';
@@ -39,7 +40,7 @@ export function LotDetails({ auction, lot, onClose }: LotDetailsProps) {
   const { sheet, openSheet, endAction } = useDetailSheet<'edit' | 'sale' | 'delete'>(onClose);
   const { lotNoun, teamNoun } = FORMAT_WORDING[auction.format];
   const index = lots.indexOf(lot);
-  const title = auction.format === 'number' ? `Number ${lot.label}` : lot.label;
+  const title = getLotTitle(lot);
   const isMovable = auction.format !== 'number' && lot.status === 'pending';
   const deletionBlocker = DELETION_BLOCKERS[lot.status];
 

@@ -42,7 +42,7 @@ function EmptyTeams({ auction, onAdd, onOpenShareTab }: TeamsTabProps & { onAdd(
       <StateMessage
         icon={UsersRound}
         title="Bidders appear as they join"
-        message="Everyone who joins with the code to bid gets a budget of their own. Add those who will bid aloud yourself."
+        message="Everyone who joins to bid gets their own budget. You can also add people who will bid aloud."
       >
         <ActionButton label="Share the code" onPress={onOpenShareTab} />
         <ActionButton label="Add bidders" icon={Plus} variant="secondary" onPress={onAdd} />
