@@ -26,7 +26,7 @@ export function FittedText({ className, text }: { className: string; text: strin
     };
     fitText();
     document.fonts.ready.then(fitText);
-  }, [text]);
+  });
   return (
     <div ref={boxRef} class={`fitted-text ${className}`}>
       <div ref={textRef} dir="auto">

@@ -124,7 +124,7 @@
   grid-template:
     'shield name budget squad'
     'shield bar budget squad'
-    / auto minmax(0, 1fr) max-content minmax(2.4em, max-content);
+    / auto minmax(0, 1fr) minmax(3.9em, max-content) minmax(2.4em, max-content);
   row-gap: 4px;
   border-radius: 18px;
 }
@@ -141,7 +141,7 @@
 
 .team-board[data-density='two-columns'] .team-row {
   position: relative;
-  padding: 0 14px 5px 10px;
+  padding: 0 14px 3px 10px;
   overflow: hidden;
   border-radius: 12px;
   line-height: 1.15;

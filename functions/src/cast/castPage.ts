@@ -6,9 +6,13 @@ import { findAuctionId, loadCastView } from './castViews';
 
 type Response = Parameters<HttpsFunction>[1];
 
-/** functions/bundle.ts writes the page here. Deployed files share one timestamp, so it is no validator. */
+/**
+ * functions/bundle.ts writes the page to `root`. A deployment resets each file's modification time,
+ * so validators that derive from it would keep an old file in a browser's cache.
+ */
 const FILE_OPTIONS = { root: path.join(__dirname, 'cast'), etag: false, lastModified: false };
-const CACHEABLE = { 'Cache-Control': 'private, max-age=600' };
+const CACHE_HEADERS = { 'Cache-Control': 'private, max-age=600' };
+const READ_METHODS = ['GET', 'HEAD'];
 
 function buildHeaders({ firestoreAddress, frameAncestors }: CastSettings) {
   return {
@@ -36,7 +40,7 @@ function sendAsset(request: Request, response: Response): void {
     response.type('js').set('Content-Encoding', 'gzip');
     fileName += '.gz';
   }
-  response.sendFile(fileName, { ...FILE_OPTIONS, headers: CACHEABLE }, error => {
+  response.sendFile(fileName, { ...FILE_OPTIONS, headers: CACHE_HEADERS }, error => {
     if (error && !response.headersSent) response.sendStatus(404);
   });
 }
@@ -54,38 +58,48 @@ async function loadStartedAuction(token: string) {
   return auctionId === null ? null : { auctionId, view };
 }
 
-async function sendSales(response: Response, token: string): Promise<void> {
+async function sendSales(response: Response, token: string) {
   const auction = await loadStartedAuction(token);
-  if (auction) response.json(await loadCastSales(auction.auctionId, auction.view));
-  else response.sendStatus(404);
+  if (!auction) return response.sendStatus(404);
+  response.json(await loadCastSales(auction.auctionId, auction.view));
 }
 
-async function sendImage(response: Response, token: string, imageId: string): Promise<void> {
+async function sendImage(response: Response, token: string, imageId: string) {
   const auction = await loadStartedAuction(token);
   const image = auction && (await loadImage(auction.auctionId, imageId));
-  if (image)
-    response.set(CACHEABLE).type(image.contentType).send(Buffer.from(image.data, 'base64'));
-  else response.sendStatus(404);
+  if (!image) return response.sendStatus(404);
+  response.set(CACHE_HEADERS).type(image.contentType).send(Buffer.from(image.data, 'base64'));
+}
+
+function routeRequest(request: Request, response: Response, settings: CastSettings) {
+  if (!READ_METHODS.includes(request.method)) {
+    return response.set('Allow', READ_METHODS).sendStatus(405);
+  }
+  const segments = request.path.split('/').filter(Boolean);
+  // The page links its files relatively, so a trailing slash in its URL puts them under the token.
+  if (segments.at(-2) === 'assets') return sendAsset(request, response);
+
+  const [token = '', resource = 'page', imageId = ''] = segments;
+  switch (resource) {
+    case 'page':
+      return sendPage(response, token);
+    case 'firestore':
+      return response.json(settings.firestoreAddress);
+    case 'time':
+      return response.json(Date.now());
+    case 'sales':
+      return sendSales(response, token);
+    case 'images':
+      return sendImage(response, token, imageId);
+    default:
+      return response.sendStatus(404);
+  }
 }
 
 /** Serves `/<token>`, the resources under it, and the page's files. */
 export function defineCastPage(readSettings: CastSettingsReader) {
   return onRequest({ invoker: 'public' }, async (request, response) => {
     const settings = readSettings();
-    response.set(buildHeaders(settings));
-    const segments = request.path.split('/').filter(Boolean);
-    const [token = '', resource, imageId = ''] = segments;
-    // The page links its files relatively, so a trailing slash in its URL puts them under the token.
-    const isAsset = segments.at(-2) === 'assets';
-
-    if (!['GET', 'HEAD'].includes(request.method))
-      response.set('Allow', 'GET, HEAD').sendStatus(405);
-    else if (isAsset) sendAsset(request, response);
-    else if (resource === undefined) await sendPage(response, token);
-    else if (resource === 'firestore') response.json(settings.firestoreAddress);
-    else if (resource === 'time') response.json(Date.now());
-    else if (resource === 'sales') await sendSales(response, token);
-    else if (resource === 'images') await sendImage(response, token, imageId);
-    else response.sendStatus(404);
+    await routeRequest(request, response.set(buildHeaders(settings)), settings);
   });
 }

@@ -16,7 +16,8 @@ export const readDeployedCastSettings: CastSettingsReader = () => {
   const projectId = projectID.value();
   return {
     baseUrl:
-      process.env.CAST_BASE_URL || `https://us-central1-${projectId}.cloudfunctions.net/cast`,
+      process.env.CAST_BASE_URL?.replace(/\/$/, '') ||
+      `https://us-central1-${projectId}.cloudfunctions.net/cast`,
     firestoreAddress: { projectId, origin: 'https://firestore.googleapis.com' },
     frameAncestors: "'none'",
   };
