@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { setNetworkAvailable } from '../../browser/openPreview';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, type Scene, type SceneContext } from '../scene';
+import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
 
 async function openPaywall({ openApp }: SceneContext): Promise<Page> {
   const page = await openApp(await seedUser());
@@ -16,6 +16,31 @@ export const scenes: Scene[] = [
     devices: ALL_DEVICES,
     async runScene(context) {
       await context.captureState(await openPaywall(context), 'tiers');
+    },
+  },
+  {
+    name: 'paywall-change',
+    async runScene({ openApp, captureState }) {
+      const page = await openApp(await seedUser());
+      await clickTab(page, /Profile/);
+      await clickButton(page, /Your plan/i);
+      await clickButton(page, 'Restore purchases');
+      await clickButton(page, 'Pro');
+      await page.getByText("You're on Pro").click();
+
+      await clickButton(page, /Your plan/i);
+      await captureState(page, 'upgrade');
+      await page.getByRole('radio', { name: /^Basic/ }).click();
+      await captureState(page, 'downgrade');
+      await clickButton(page, /^Switch to Basic/);
+      await clickButton(page, 'Pay');
+      await page.getByText('Change booked').waitFor();
+      await captureState(page, 'scheduled');
+
+      await page.getByRole('radio', { name: /^Premium/ }).click();
+      await clickButton(page, /^Get Premium/);
+      await clickButton(page, /^Wait for approval/);
+      await captureState(page, 'pending');
     },
   },
   {

@@ -1,8 +1,6 @@
-import { clsx } from 'clsx';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gavel from 'lucide-react-native/icons/gavel';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
@@ -10,21 +8,32 @@ import { SectionLabel } from '../../components/Text/SectionLabel';
 import { colors } from '../../theme/tokens';
 
 const FEATURES = [
-  { Icon: Gavel, label: 'As many auctions as you like' },
-  { Icon: Zap, label: 'Live bids on every phone' },
-  { Icon: WifiOff, label: 'Keeps running offline' },
-  { Icon: FileText, label: 'CSV and PDF reports' },
+  { Icon: Gavel, title: 'Unlimited auctions', detail: 'Player, team or number draft' },
+  { Icon: WifiOff, title: 'Offline hosting', detail: 'Syncs when you reconnect' },
+  { Icon: FileText, title: 'Reports', detail: 'Share as CSV or PDF' },
 ];
 
-export function CommonFeatures({ isRow }: { isRow: boolean }) {
+export function CommonFeatures({ isDetailed }: { isDetailed: boolean }) {
+  if (!isDetailed) {
+    return (
+      <AppText variant="caption" tone="textSubtle" className="text-center">
+        All plans: {FEATURES.map(({ title }) => title.toLowerCase()).join(', ')}
+      </AppText>
+    );
+  }
   return (
-    <Card className="gap-3 p-4">
-      <SectionLabel>In every plan</SectionLabel>
-      <View className={clsx('gap-3', isRow && 'flex-row')}>
-        {FEATURES.map(({ Icon, label }) => (
-          <View key={label} className={clsx('flex-row items-center gap-2.5', isRow && 'flex-1')}>
-            <Icon size={18} color={colors.actionText} />
-            <AppText className="flex-1">{label}</AppText>
+    <Card className="gap-3 p-5">
+      <SectionLabel>In all plans</SectionLabel>
+      <View className="flex-row gap-6">
+        {FEATURES.map(({ Icon, title, detail }) => (
+          <View key={title} className="flex-1 flex-row items-center gap-3">
+            <Icon size={24} color={colors.actionText} />
+            <View className="flex-1">
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="caption" tone="textSubtle">
+                {detail}
+              </AppText>
+            </View>
           </View>
         ))}
       </View>

@@ -105,7 +105,7 @@ export function PaywallScreen({
                   onPress={manageSubscription}
                 />
               )}
-              <CommonFeatures isRow={isWide} />
+              <CommonFeatures isDetailed={isWide} />
             </>
           )}
         </View>

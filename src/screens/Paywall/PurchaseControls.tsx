@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Info from 'lucide-react-native/icons/info';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -26,12 +27,16 @@ interface MainActionProps {
 }
 
 function MainAction({ offer, plan, flow }: MainActionProps) {
+  const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
   const manageSubscription = useManageSubscription();
   const isPurchasing = flow.pendingAction === 'purchase';
 
   if (isOnline && flow.status && RETRYABLE_STATUSES.includes(flow.status)) {
     return <ActionButton label="Retry" icon={RotateCw} onPress={flow.retryAction} />;
+  }
+  if (flow.status === 'scheduled' || flow.status === 'pending') {
+    return <ActionButton label="Done" variant="secondary" onPress={navigation.goBack} />;
   }
   if (offer.tier === plan && !isPurchasing) {
     return (

@@ -5,15 +5,15 @@ import type { PaywallTrigger } from '../../navigation/routes';
 import type { BillingPeriod, TierOffer } from '../../services/storeProducts';
 
 const TITLES = {
-  createAuction: 'Host your own auction',
-  cast: 'Go live on a big screen',
-  browse: 'Plans for every league',
+  createAuction: 'Host your auction',
+  cast: 'On the big screen',
+  browse: 'Choose your plan',
 };
 
 const FIT_LABELS = {
-  createAuction: 'Enough to start',
-  teamLimit: 'Fits this auction',
-  cast: 'Adds big screen',
+  createAuction: 'Start here',
+  teamLimit: 'Best fit',
+  cast: 'Best fit',
   browse: null,
 };
 
