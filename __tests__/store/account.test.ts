@@ -1,7 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { disableNetwork } from 'firebase/firestore';
 import { createTestToken } from '../../dev/fixtures/testAccounts';
-import { createHeadlessServices } from '../../dev/headless/headlessServices';
 import { mergeDocument, readDocument } from '../../dev/seed/adminDatabase';
 import { seedUser } from '../../dev/seed/seedUser';
 import { accountApi } from '../../src/store/api/accountApi';

@@ -89,7 +89,7 @@ export const HELP_SECTIONS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'How do I fix a wrong sale?',
         answer:
-          'Choose Correct a sale. Change the team or the price, or return the player to the pool with a refund. Later sales stand. Do it before you finish the auction.',
+          'In the report, open the menu and choose Correct a sale. Change the team or the price, or return the player to the pool with a refund. Later sales stand. This also works after the auction has finished.',
       },
       {
         question: 'What happens to unsold players?',
