@@ -85,7 +85,7 @@ test('the store is not asked about a purchase that is not due', async () => {
   expect(fetchSubscription).not.toHaveBeenCalled();
 });
 
-test('a failed store request is logged and affects no plan', async () => {
+test('a failed store request is logged, keeps its plan and does not stop the run', async () => {
   await claimSubscription('marcus', { subscriptionId: 'second' });
   async function fetchSubscription({ token }) {
     if (token === 'neha') throw new Error('store unavailable');

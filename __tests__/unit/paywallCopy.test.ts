@@ -36,6 +36,6 @@ test("formats the store's own price and period", () => {
 
 test('says that a lower tier starts after the current period', () => {
   expect(getRenewalTerms(BASIC_OFFER, 'pro')).toBe(
-    'Starts when your Pro period ends. Renews every month until cancelled.',
+    'Starts at renewal. Renews every month until cancelled.',
   );
 });

@@ -33,6 +33,7 @@ function buildBytecode(platform: string): number {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   runProgram(HERMESC_PATH, [
     '-emit-binary',

@@ -5,7 +5,7 @@ import { planSchema, storeSchema } from '../schemas/user';
 const MAX_TOKEN_LENGTH = 20_000;
 
 /** `token` is the App Store's signed transaction or Google Play's purchase token. */
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   store: storeSchema,
   token: z.string().min(1).max(MAX_TOKEN_LENGTH),
 });

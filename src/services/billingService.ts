@@ -68,7 +68,7 @@ function readStorePurchase(purchase: Purchase): StorePurchase | null {
   };
 }
 
-/** Returns at once while connected. Google Play can drop the connection at any time. */
+/** Called before every request, because Google Play can drop the connection at any time. */
 async function connectToStore(): Promise<void> {
   if (!(await initConnection())) throw new Error('initConnection returned false');
 }

@@ -13,7 +13,7 @@ function RenderFailureScreen({ resetErrorBoundary }: FallbackProps) {
         <StateMessage
           icon={TriangleAlert}
           title="Something went wrong"
-          message="That screen couldn't be shown. Your auctions, bids and saved changes are safe."
+          message="That screen couldn't be shown. Your auctions and bids are safe."
         />
       </ScreenBody>
       <ScreenFooter>

@@ -76,6 +76,6 @@ export function getRenewalTerms({ tier, period }: TierOffer, plan: Plan): string
   const renewal = `Renews every ${formatPeriod(period)} until cancelled.`;
   if (plan === 'none' || plan === tier) return renewal;
   return isDowngrade(plan, tier)
-    ? `Starts when your ${PLAN_FEATURES[plan].name} period ends. ${renewal}`
-    : `Starts now. ${renewal}`;
+    ? `Starts at renewal. ${renewal}`
+    : `Replaces ${PLAN_FEATURES[plan].name}. ${renewal}`;
 }
