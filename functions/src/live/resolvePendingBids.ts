@@ -1,22 +1,38 @@
 import { uniq } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { createAuctionState, indexById } from '../../../domain/auctionState';
 import { decideBids } from '../../../domain/bidding';
 import { resolveStaleBidsContract } from '../../../domain/callables/auctionContracts';
+import type { Auction } from '../../../domain/schemas/auction';
 import type { Bid } from '../../../domain/schemas/bid';
 import { teamSchema } from '../../../domain/schemas/team';
 import { runWithAuctionLock } from '../auctions/auctionLock';
 import {
   getStoredAuctionReferences,
   loadParticipants,
+  loadSnapshotsById,
   parseStoredAuction,
 } from '../auctions/loadAuction';
-import { writeAuctionChanges } from '../auctions/writeAuctionChanges';
+import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { writeAuctionChanges, type StateChange } from '../auctions/writeAuctionChanges';
 import { defineCallable, RefusalError } from '../callable';
 import { firestore, getAuctionCollection, parseDocuments } from '../database';
 import { loadPendingBids, parsePendingBids } from './pendingBids';
+
+function buildBidChange(
+  auction: Auction,
+  pendingBids: Bid[],
+  teamSnapshots: DocumentSnapshot[],
+): StateChange | null {
+  if (pendingBids.length === 0) return null;
+  const before = createAuctionState(auction, {
+    bids: indexById(pendingBids),
+    teams: indexById(parseDocuments(teamSchema, teamSnapshots)),
+  });
+  return { before, after: decideBids(before, pendingBids) };
+}
 
 async function decideInTransaction(transaction: Transaction, auctionId: string, candidates: Bid[]) {
   const bids = getAuctionCollection(auctionId, 'bids');
@@ -37,13 +53,8 @@ async function decideInTransaction(transaction: Transaction, auctionId: string, 
     return;
   }
   const pendingBids = parsePendingBids(filterSnapshots(bids.id));
-  if (pendingBids.length === 0) return;
-
-  const before = createAuctionState(stored.auction, {
-    bids: indexById(pendingBids),
-    teams: indexById(parseDocuments(teamSchema, filterSnapshots(teams.id))),
-  });
-  writeAuctionChanges(transaction, stored, { before, after: decideBids(before, pendingBids) });
+  const change = buildBidChange(stored.auction, pendingBids, filterSnapshots(teams.id));
+  if (change) writeAuctionChanges(transaction, stored, change);
 }
 
 /**
@@ -77,7 +88,12 @@ export const resolveStaleBids = defineCallable(
     if (!(userId in (await loadParticipants(auctionId, [userId])))) {
       throw new RefusalError('auction not found', `auctionId=${auctionId}, userId=${userId}`);
     }
-    await resolvePendingBids(auctionId);
+    // A second locking transaction would deadlock with a trigger that is slow rather than failed.
+    await runAuctionCommit(auctionId, async ({ auction }) => {
+      const bids = await loadPendingBids(auctionId);
+      const teamIds = bids.map(bid => bid.teamId);
+      return buildBidChange(auction, bids, await loadSnapshotsById(auctionId, 'teams', teamIds));
+    });
     return null;
   },
 );

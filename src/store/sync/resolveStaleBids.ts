@@ -1,4 +1,4 @@
-import { groupBy, intersectionBy } from 'es-toolkit';
+import { groupBy, intersectionBy, maxBy } from 'es-toolkit';
 import { resolveStaleBidsContract } from '../../../domain/callables/auctionContracts';
 import type { Bid } from '../../../domain/schemas/bid';
 import { handleRequestError, invokeCallable } from '../api/requests';
@@ -16,12 +16,12 @@ function selectPendingBids({ snapshots }: RootState): Bid[] {
     .filter(bid => bid.state === 'pending');
 }
 
-/** Only the bidders concerned and the host ask, so that a full hall does not call at once. */
+/** Only the latest bidder and the host ask, so that a full hall does not call at once. */
 function requestDecision(context: SyncContext, auctionId: string, bids: Bid[]): void {
   const state = context.getState();
-  const isConcerned =
-    selectIsHost(state, auctionId) || bids.some(bid => bid.userId === context.userId);
-  if (!isConcerned || !selectIsFresh(state, auctionId)) return;
+  const isLatestBidder = maxBy(bids, bid => bid.serverTime)?.userId === context.userId;
+  const isResponsible = isLatestBidder || selectIsHost(state, auctionId);
+  if (!isResponsible || !selectIsFresh(state, auctionId)) return;
   invokeCallable(context, resolveStaleBidsContract, { auctionId }).catch(error =>
     handleRequestError(context, error, resolveStaleBidsContract.name),
   );
