@@ -2,6 +2,7 @@ import { Gavel, Hourglass, Pause } from 'lucide-preact';
 import type { ComponentChildren } from 'preact';
 import { getRemainingMs } from '../../domain/countdown';
 import { COUNTDOWN_CALLS, getCountdownPhase, getRingFraction } from '../../domain/countdownPhase';
+import { formatMinutesAndSeconds } from '../../domain/durationFormat';
 import type { CastAuction } from '../../domain/schemas/castView';
 import { useClockValue } from '../hooks/useClockValue';
 
@@ -37,9 +38,7 @@ function Ring({ tone, fraction, caption, children }: RingProps) {
 function RemainingTime({ remainingMs }: { remainingMs: number }) {
   const seconds = Math.ceil(remainingMs / 1000);
   if (seconds < 100) return <span role="timer">{seconds}</span>;
-  return (
-    <small role="timer">{`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}</small>
-  );
+  return <small role="timer">{formatMinutesAndSeconds(seconds)}</small>;
 }
 
 export function CountdownRing({ view }: { view: CastAuction }) {

@@ -52,7 +52,7 @@ export function TeamBoard(props: TeamBoardProps) {
           <span class="label">{`Page ${pageIndex + 1} of ${pages.length}`}</span>
         )}
       </header>
-      <ul key={pageIndex}>
+      <ul key={pageIndex} style={{ '--team-count': items.length }}>
         {items.map(team => (
           <TeamRow key={team.id} team={team} {...props} />
         ))}

@@ -2,8 +2,9 @@
   --size: 2.5em;
   display: grid;
   grid-template:
-    repeat(var(--row-count), minmax(0, 1fr)) /
+    repeat(var(--row-count), minmax(0, calc(5em + var(--line-count) * 3em))) /
     repeat(var(--column-count), minmax(0, 1fr));
+  align-content: center;
   gap: 0.7em;
   font-size: 26px;
   animation: fade-in 0.6s;

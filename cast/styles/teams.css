@@ -53,8 +53,11 @@
   grid-area: shield;
 }
 
+/* The padding keeps descenders and vowel signs inside the clipped box. */
 .team-name {
   grid-area: name;
+  margin: -0.2em 0;
+  padding: 0.2em 0;
   font-weight: 600;
 }
 
@@ -132,11 +135,11 @@
 .team-board[data-density='two-columns'] {
   --size: 46px;
   width: 720px;
-  font-size: 23px;
 }
 
 .team-board[data-density='two-columns'] ul {
   grid-template-columns: 1fr 1fr;
+  font-size: min(28px, 460px / var(--team-count));
 }
 
 .team-board[data-density='two-columns'] .team-row {

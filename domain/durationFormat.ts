@@ -1,0 +1,4 @@
+/** "9:05" for 545 seconds. */
+export function formatMinutesAndSeconds(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
