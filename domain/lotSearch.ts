@@ -1,5 +1,6 @@
 import { deburr } from 'es-toolkit';
-import type { LotDetails } from './schemas/lot';
+import { getLotTitle } from './lotText';
+import type { Lot } from './schemas/lot';
 
 const NON_ASCII_PATTERN = /[^ -~]+/g;
 
@@ -22,7 +23,7 @@ export function filterByQuery<Item>(
   });
 }
 
-/** Searches the label and the role. */
-export function searchLots<Item extends LotDetails>(lots: readonly Item[], query: string): Item[] {
-  return filterByQuery(lots, query, lot => `${lot.label} ${lot.role ?? ''}`);
+/** Searches the title and the role. */
+export function searchLots(lots: readonly Lot[], query: string): Lot[] {
+  return filterByQuery(lots, query, lot => `${getLotTitle(lot)} ${lot.role ?? ''}`);
 }

@@ -15,9 +15,9 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps) {
     <View
       className={clsx(
         'border-x border-border bg-surface px-4',
-        isFirst && 'rounded-t-card border-t',
-        // Overlaps the next row, because a list can leave a gap of a pixel between two rows.
-        isLast ? 'rounded-b-card border-b' : '-mb-px pb-px',
+        // Overlaps the previous row, because a list can leave a gap of a pixel between two rows.
+        isFirst ? 'rounded-t-card border-t' : '-mt-px pt-px',
+        isLast && 'rounded-b-card border-b',
       )}
     >
       {!isFirst && <Divider />}

@@ -25,12 +25,15 @@ function StatusBanner({ auction: { status, format, lotCounts } }: { auction: Auc
     );
   }
   const remainingCount = lotCounts.pending + lotCounts.open;
+  const remainingLots = formatCount(remainingCount, FORMAT_WORDING[format].lotNoun);
   return (
     <Banner
       icon={Radio}
       tone="actionText"
       title="Results so far."
-      message={`${formatCount(remainingCount, FORMAT_WORDING[format].lotNoun)} still to come.`}
+      message={
+        remainingCount > 0 ? `${remainingLots} still to come.` : 'The auction is not finished yet.'
+      }
     />
   );
 }
