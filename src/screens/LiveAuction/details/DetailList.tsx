@@ -73,7 +73,7 @@ function TabbedList({
   // The list spans the gutters, so that the team strip in its header scrolls to the screen's edges.
   return (
     <View className="-mx-gutter flex-1" onLayout={lotCard.handleLayout}>
-      {isCardReplaced && <View className="px-gutter pb-2">{lotBar}</View>}
+      {isCardReplaced && <View className="pb-2">{lotBar}</View>}
       <FlashList
         ref={listRef}
         onScroll={lotCard.handleScroll}
@@ -121,7 +121,7 @@ function TabbedList({
         )}
       />
       {hasLotCard && !isCardReplaced && lotCard.isScrolledAway && (
-        <View className="absolute inset-x-3 top-0">{lotBar}</View>
+        <View className="absolute inset-x-0 top-0">{lotBar}</View>
       )}
     </View>
   );

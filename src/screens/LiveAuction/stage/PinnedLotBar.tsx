@@ -20,7 +20,7 @@ export function PinnedLotBar({ auctionId, onPress }: { auctionId: string; onPres
       role="button"
       accessibilityHint="Scrolls to the top"
       onPress={() => onPress()}
-      className="flex-row items-center gap-3 rounded-card border border-borderActive bg-surfaceRaised py-2 pl-4 pr-2.5 active:border-action"
+      className="flex-row items-center gap-3 border-y border-borderActive bg-surfaceRaised px-gutter py-2 active:border-action"
     >
       <View className="flex-1">
         <AppText variant="bodyStrong" numberOfLines={1} className="text-left">
