@@ -7,7 +7,7 @@ import { formatLotProgress } from '../../../domain/wording';
 import { STATUS_BADGES } from '../../components/Auction/StatusBadge';
 import { IconButton } from '../../components/Button/IconButton';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
-import { AppText, type TextTone } from '../../components/Text/AppText';
+import { AppText } from '../../components/Text/AppText';
 import { useAuctionSelector } from '../../store/hooks';
 import { selectIsHost } from '../../store/selectors/auctionSelectors';
 

@@ -9,8 +9,9 @@ import { TeamShield } from '../../../components/Artwork/TeamShield';
 import { AppText } from '../../../components/Text/AppText';
 import { getBidRefusal } from '../controls/teamBidding';
 
-/** A shield and one line at this scale fill a row of the grid. */
+/** These keep the text within the fixed height of a grid row. */
 const MAX_NAME_SCALE = 1.2;
+const NAME_STYLE = { lineHeight: 17 };
 
 interface TeamBidButtonProps {
   auction: Auction;
@@ -46,7 +47,8 @@ export function TeamBidButton({ auction, team, hasName, isLocked, onBid }: TeamB
         <AppText
           variant={hasName ? 'captionStrong' : 'footnote'}
           tone={refusal ? 'textSubtle' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
+          style={NAME_STYLE}
           maxFontSizeMultiplier={MAX_NAME_SCALE}
           className={clsx(hasName && 'flex-1 text-left')}
         >

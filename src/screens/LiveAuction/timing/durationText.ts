@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { formatMinutesAndSeconds } from '../../../../domain/durationFormat';
 import { formatCount } from '../../../../domain/wording';
 
 const MIN_SHOWN_AGE_SEC = 3;
@@ -10,11 +11,6 @@ export function formatBidAge(serverTime: number, now: number): string {
   if (ageMs >= millisecondsInMinute) return `${Math.floor(ageMs / millisecondsInMinute)} min`;
   const ageSec = Math.floor(ageMs / 1000);
   return ageSec < MIN_SHOWN_AGE_SEC ? 'now' : `${ageSec} s`;
-}
-
-/** "4:05". */
-function formatMinutesAndSeconds(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
 /** "45", or "4:05" from 100 seconds. */
