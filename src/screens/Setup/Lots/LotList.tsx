@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { Pressable } from 'react-native';
@@ -56,33 +57,42 @@ export function LotList({
 }: LotListProps) {
   const teamsById = useAuctionSelector(selectTeamsById, auction.id);
   const lastIndex = lots.length - 1;
+
+  const renderLot = ({ item: lot, index }: { item: Lot; index: number }) => (
+    <CardRow isFirst={index === 0} isLast={index === lastIndex}>
+      {lot.id === selectedLotId && <SelectionHighlight />}
+      <LotRow
+        lot={lot}
+        unit={auction.unit}
+        subtitle={describeLot(lot, teamsById)}
+        trailing={
+          isReorderable && (
+            <DragHandle
+              lot={lot}
+              onMoveBy={offset => onMove(index, clamp(index + offset, 0, lastIndex))}
+            />
+          )
+        }
+        onPress={() => onSelect(lot)}
+      />
+    </CardRow>
+  );
+  const listProps = {
+    data: lots,
+    keyExtractor: (lot: Lot) => lot.id,
+    renderItem: renderLot,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+  } as const;
+
+  // ReorderableList schedules a worklet for each row that leaves `data`, which would stall a search.
+  if (!isReorderable)
+    return <FlashList {...listProps} maintainVisibleContentPosition={{ disabled: true }} />;
   return (
     <ReorderableList
-      data={lots}
-      keyExtractor={lot => lot.id}
+      {...listProps}
       windowSize={RENDER_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       onReorder={({ from, to }) => onMove(from, to)}
-      renderItem={({ item: lot, index }) => (
-        <CardRow isFirst={index === 0} isLast={index === lastIndex}>
-          {lot.id === selectedLotId && <SelectionHighlight />}
-          <LotRow
-            lot={lot}
-            unit={auction.unit}
-            subtitle={describeLot(lot, teamsById)}
-            trailing={
-              isReorderable && (
-                <DragHandle
-                  lot={lot}
-                  onMoveBy={offset => onMove(index, clamp(index + offset, 0, lastIndex))}
-                />
-              )
-            }
-            onPress={() => onSelect(lot)}
-          />
-        </CardRow>
-      )}
     />
   );
 }
