@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { sortByOrder } from '../../domain/auctionState';
 import type { Lot } from '../../domain/schemas/lot';
 import { useWatchLotsQuery, type LotFilter } from '../store/api/roomApi';
-import { useAuctionSelector } from '../store/hooks';
+import { useAppSelector, useAuctionSelector } from '../store/hooks';
 import { selectIsHost, selectLots } from '../store/selectors/auctionSelectors';
 
 function filterLots(lots: Lot[], { statuses, soldToTeamId, maxCount }: LotFilter): Lot[] {
@@ -20,13 +20,13 @@ function filterLots(lots: Lot[], { statuses, soldToTeamId, maxCount }: LotFilter
  */
 export function useLots(auctionId: string, filter: LotFilter | null) {
   const isHost = useAuctionSelector(selectIsHost, auctionId);
-  const hostLots = useAuctionSelector(selectLots, auctionId);
+  const hostLots = useAppSelector(state => (isHost ? selectLots(state, auctionId) : null));
   const { currentData } = useWatchLotsQuery(isHost || !filter ? skipToken : { auctionId, filter });
   const watchedLots = currentData?.value;
 
   const lots = useMemo(() => {
     if (!filter) return undefined;
-    return isHost ? filterLots(hostLots, filter) : watchedLots && sortByOrder(watchedLots);
-  }, [isHost, hostLots, watchedLots, filter]);
+    return hostLots ? filterLots(hostLots, filter) : watchedLots && sortByOrder(watchedLots);
+  }, [hostLots, watchedLots, filter]);
   return { lots, hasFailed: currentData?.status === 'failed' };
 }

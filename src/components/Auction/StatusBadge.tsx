@@ -2,7 +2,7 @@ import type { AuctionStatus } from '../../../domain/schemas/auction';
 import type { TextTone } from '../Text/AppText';
 import { Badge } from '../Text/Badge';
 
-const STATUS_BADGES: Record<AuctionStatus, { label: string; tone: TextTone }> = {
+export const STATUS_BADGES: Record<AuctionStatus, { label: string; tone: TextTone }> = {
   draft: { label: 'Draft', tone: 'textSubtle' },
   scheduled: { label: 'Scheduled', tone: 'highlight' },
   live: { label: 'Live', tone: 'danger' },

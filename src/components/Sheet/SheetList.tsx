@@ -7,12 +7,15 @@ export function SheetList<Item>(props: FlashListProps<Item>) {
   const renderScrollComponent = useBottomSheetScrollableCreator();
   return (
     <View className="flex-1">
-      <FlashList
-        renderScrollComponent={renderScrollComponent}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...props}
-      />
+      {/* A sheet is unbounded in its first layout pass, where a list in flow mounts every row. */}
+      <View className="absolute inset-0">
+        <FlashList
+          renderScrollComponent={renderScrollComponent}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...props}
+        />
+      </View>
     </View>
   );
 }
