@@ -15,7 +15,7 @@ export function InvitationLinkHandler() {
     function openPendingCode() {
       const code = pendingCode;
       // The navigator has the Join route only while a user is signed in.
-      if (!code || !container?.isReady() || !container.getRootState().routeNames.includes('Join'))
+      if (!code || !container?.isReady() || !container.getRootState()?.routeNames.includes('Join'))
         return;
       pendingCode = null;
       container.dispatch(StackActions.push('Join', { code }));
