@@ -41,7 +41,9 @@ async function savePurchases(
   changedPurchases: Omit<Purchase, 'nextCheckAt'>[],
   now: number,
 ): Promise<Plan> {
-  const { docs } = await transaction.get(queryUserPurchases(userId));
+  // The user's document is the lock. Inside the transaction, the query would block other users.
+  await transaction.get(getUserReference(userId));
+  const { docs } = await queryUserPurchases(userId).get();
   const otherPurchases = parseDocuments(purchaseSchema, docs).filter(
     ({ id }) => !changedPurchases.some(purchase => purchase.id === id),
   );
