@@ -58,8 +58,9 @@ test('of twenty simultaneous equal bids, the earliest is accepted and nineteen a
   const bidders = await Promise.all(owners.map(owner => connectClient(owner, auctionId)));
 
   await Promise.all(bidders.map(bidder => bidder.placeBid(auctionId, 110)));
-  await bidders[0].waitForConfirmedState(auctionId, ({ bids }) =>
-    Object.values(bids).every(bid => bid.state !== 'pending'),
+  await bidders[0].waitForConfirmedState(
+    auctionId,
+    ({ bids }) => Object.values(bids).filter(bid => bid.state !== 'pending').length === 20,
   );
 
   const bids = await readBidsInCommitOrder(auctionId);

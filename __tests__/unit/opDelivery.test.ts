@@ -4,9 +4,11 @@ import { enqueueOp, enqueueOps } from '../../src/store/actions/enqueueOps';
 import { openNextLot } from '../../src/store/actions/liveActions';
 import { createDeniedError } from '../../src/store/listeners/subscribeWithRetry';
 import { selectAuction } from '../../src/store/selectors/auctionSelectors';
+import { selectBidDecision } from '../../src/store/selectors/bidDecision';
 import { selectIsDisconnected, selectIsFresh } from '../../src/store/selectors/connectionSelectors';
 import { membershipsReceived } from '../../src/store/slices/myAuctionsSlice';
 import { monitorConnection } from '../../src/store/sync/monitorConnection';
+import { buildBid } from '../support/domainBuilders';
 
 describe('replay', () => {
   test('starts without a delay when the network returns', async () => {
@@ -155,6 +157,25 @@ describe('a listener', () => {
     expect(host.store.getState().opQueue.ops).toEqual([]);
   });
 });
+
+test.each([
+  [{ id: 'bid-1', amount: 110 }, 'accepted'],
+  [{ id: 'bid-2', amount: 110 }, 'outbid'],
+  [{ id: 'bid-2', amount: 120 }, null],
+])(
+  'outside the recent bids, the bid %j takes the decision %s from the top bid',
+  async (fields, expectedDecision) => {
+    const { room, server } = await openInMemoryRoom({
+      openLotId: 'lot-1',
+      bids: [{ teamId: 'team-2', amount: 110 }],
+    });
+    server.state = { ...server.state, bids: {} };
+
+    const bidder = await room.addDevice('bidder');
+
+    expect(selectBidDecision(bidder.store.getState(), buildBid(fields))).toBe(expectedDecision);
+  },
+);
 
 describe('a bid whose trigger failed', () => {
   test("is decided at the request of the host's device", async () => {

@@ -1,11 +1,12 @@
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import { BID_DELIVERY_TIMEOUT_MS, validateBid } from '../../../domain/bidding';
-import type { Bid, BidRejectReason } from '../../../domain/schemas/bid';
+import type { Bid } from '../../../domain/schemas/bid';
 import { generateId } from '../ids';
 import { isDeniedError } from '../listeners/subscribeWithRetry';
 import { observeState } from '../observeState';
 import { selectOwnTeam } from '../selectors/auctionSelectors';
+import { selectBidDecision, type BidDecision } from '../selectors/bidDecision';
 import { selectIsFresh } from '../selectors/connectionSelectors';
 import { selectConfirmedState } from '../selectors/opQueueSelectors';
 import { requireUserId } from '../selectors/sessionSelectors';
@@ -20,20 +21,10 @@ const BID_DECISION_TIMEOUT_MS = 8000;
 /** The lot, round and amount are those on the button when it was tapped. */
 export type BidInput = Pick<Bid, 'auctionId' | 'lotId' | 'round' | 'kind' | 'amount'>;
 
-type BidDecision = 'accepted' | BidRejectReason;
-
-function selectBidDecision(state: RootState, auctionId: string, bidId: string): BidDecision | null {
-  const confirmedState = selectConfirmedState(state, auctionId);
-  // In a large burst, the winning bid can already have left the window of recent bids.
-  if (confirmedState?.auction.topBid?.bidId === bidId) return 'accepted';
-  const bid = confirmedState?.bids[bidId];
-  return bid?.state === 'accepted' ? 'accepted' : (bid?.rejectReason ?? null);
-}
-
 async function sendBid(bid: BidInput & Pick<Bid, 'teamId'>, context: StoreContext) {
   const { dispatch, getState, services } = context;
   const bidId = generateId(services);
-  const selectDecision = (state: RootState) => selectBidDecision(state, bid.auctionId, bidId);
+  const selectDecision = (state: RootState) => selectBidDecision(state, { ...bid, id: bidId });
   let stopObserving: (() => void) | undefined;
 
   const decision = new Promise<BidDecision | null>((resolve, reject) => {

@@ -28,7 +28,8 @@ import { teamSchema } from '../../../domain/schemas/team';
 import { subscribeToDocument, subscribeToQuery, type ListenerUpdate } from './parsedListeners';
 import { createDeniedError, type Observer } from './subscribeWithRetry';
 
-const RECENT_BID_COUNT = 50;
+/** Each connection is billed for these. Only a bid among the host's can be undone. */
+const RECENT_BID_COUNTS = { host: 50, guest: 25 };
 
 /**
  * Listens to an auction and the collections that the user's role needs, and publishes them as one
@@ -68,7 +69,10 @@ export function subscribeToAuction(
 
   function watchRoleCollections({ hostId }: Auction) {
     hasRoleListeners = true;
-    if (hostId === userId) {
+    const role = hostId === userId ? 'host' : 'guest';
+    const bidLimit = limit(RECENT_BID_COUNTS[role]);
+    watchCollection('bids', bidDocumentSchema, orderBy('serverTime', 'desc'), bidLimit);
+    if (role === 'host') {
       watchCollection('lots', lotSchema);
       watchCollection('participants', participantSchema);
       watchCollection('opResults', opResultSchema, where('needsReview', '==', true));
@@ -103,12 +107,6 @@ export function subscribeToAuction(
     onSnapshotsInSync(firestore, publishChanges),
   );
   watchCollection('teams', teamSchema);
-  watchCollection(
-    'bids',
-    bidDocumentSchema,
-    orderBy('serverTime', 'desc'),
-    limit(RECENT_BID_COUNT),
-  );
 
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }
