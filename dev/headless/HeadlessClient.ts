@@ -37,10 +37,11 @@ export class HeadlessClient {
     this.stopSession = this.store.dispatch(startSession());
   }
 
-  /** A new device on which `account` has signed in. */
-  static async connectAccount(account: TestAccount): Promise<HeadlessClient> {
+  /** A new device on which `account` has signed in, and has opened `auctionId` if one is given. */
+  static async connectAccount(account: TestAccount, auctionId?: string): Promise<HeadlessClient> {
     const client = new HeadlessClient(createHeadlessServices(account));
     await client.signIn();
+    if (auctionId) await client.openAuction(auctionId);
     return client;
   }
 
