@@ -5,7 +5,7 @@ import { buildAuctionState } from '../../dev/fixtures/auctionFixtures';
 import { mergeDocument, readDocument } from '../../dev/seed/adminDatabase';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
-import { buildListing, getListingTokens } from '../../domain/search/listings';
+import { buildListing, buildListingDocument } from '../../domain/search/listings';
 import { enqueueOp } from '../../src/store/actions/enqueueOps';
 import { searchApi } from '../../src/store/api/searchApi';
 import { callFunction, expectRefusal } from '../support/callables';
@@ -24,8 +24,7 @@ function seedListing({ name, startDelayMs, hostId = 'host' }) {
       scheduledAt: isLive ? null : Date.now() + startDelayMs,
     },
   });
-  const listing = buildListing(auction);
-  return mergeDocument(`listings/${auction.id}`, { ...listing, tokens: getListingTokens(listing) });
+  return mergeDocument(`listings/${auction.id}`, buildListingDocument(buildListing(auction)));
 }
 
 /** The names on each page of results. */
@@ -59,6 +58,8 @@ describe('searchListings', () => {
     ['(', 'Padel (Mixed)'],
     ['c++', 'C++ Guild Cup'],
     ['É', 'Coupe élite'],
+    ['__a__', 'Reserved __a__'],
+    ['t. `/\\🏏', 'St. `/\\🏏 Cup'],
   ])('%j finds %j', async (queryText, name) => {
     await seedListing({ name });
 
@@ -119,7 +120,7 @@ describe('the listing of a live auction', () => {
       changes: { name: 'Zq Cup' },
     });
 
-    expect(listing).toMatchObject({ name: 'Zq Cup', tokens: expect.arrayContaining(['zq']) });
+    expect(listing).toMatchObject({ name: 'Zq Cup', sortKeysByToken: { ':zq': listing.sortKey } });
   });
 
   test.each([{ type: 'updateSettings', changes: { visibility: 'private' } }, { type: 'cancel' }])(

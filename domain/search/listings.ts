@@ -42,8 +42,16 @@ function getSearchableTexts({ name, sport }: Listing): string[] {
   return [name, sport];
 }
 
-export function getListingTokens(listing: Listing): string[] {
-  return getIndexTokens(getSearchableTexts(listing));
+/** The prefix is needed because Firestore reserves field names such as `__a__`. */
+export function getTokenFieldName(token: string): string {
+  return `:${token}`;
+}
+
+/** Ordering by one field of `sortKeysByToken` selects the listings with that token, in order. */
+export function buildListingDocument(listing: Listing) {
+  const fieldNames = getIndexTokens(getSearchableTexts(listing)).map(getTokenFieldName);
+  const sortKeysByToken = Object.fromEntries(fieldNames.map(name => [name, listing.sortKey]));
+  return { ...listing, sortKeysByToken };
 }
 
 export function matchesFilter(listing: Listing, filter: SearchFilter): boolean {

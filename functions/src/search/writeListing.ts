@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Auction } from '../../../domain/schemas/auction';
-import { buildListing, getListingTokens } from '../../../domain/search/listings';
+import { buildListing, buildListingDocument } from '../../../domain/search/listings';
 import { firestore, type DocumentWriter } from '../database';
 
 export function getListingReference(auctionId: string) {
@@ -12,6 +12,6 @@ export function writeListing(writer: DocumentWriter, before: Auction | null, aft
   const listing = buildListing(after);
   if (isEqual(listing, before && buildListing(before))) return;
   const reference = getListingReference(after.id);
-  if (listing) writer.set(reference, { ...listing, tokens: getListingTokens(listing) });
+  if (listing) writer.set(reference, buildListingDocument(listing));
   else writer.delete(reference);
 }

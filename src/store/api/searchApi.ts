@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit';
 import {
   collection,
   documentId,
+  FieldPath,
   getCountFromServer,
   getDocsFromServer,
   limit,
@@ -17,6 +18,7 @@ import { reportListingContract } from '../../../domain/callables/searchContracts
 import { listingSchema, type Listing } from '../../../domain/schemas/listing';
 import {
   getSearchRanges,
+  getTokenFieldName,
   matchesFilter,
   type SearchFilter,
   type SortKeyRange,
@@ -41,32 +43,39 @@ interface SearchPage {
   nextCursor: SearchCursor;
 }
 
-/** The listings that have the rarest token of `queryText`. Every match is among them. */
-async function chooseCandidateQuery(firestore: Firestore, queryText: string): Promise<Query> {
-  const baseQuery = query(
-    collection(firestore, 'listings'),
-    orderBy('sortKey'),
-    orderBy(documentId()),
-  );
-  const tokenQueries = getQueryTokens(queryText).map(token =>
-    query(baseQuery, where('tokens', 'array-contains', token)),
-  );
-  if (tokenQueries.length <= 1) return tokenQueries[0] ?? baseQuery;
-
-  const countedQueries = await Promise.all(
-    tokenQueries.map(async tokenQuery => {
-      const snapshot = await getCountFromServer(query(tokenQuery, limit(MAX_CANDIDATE_COUNT)));
-      return { tokenQuery, count: snapshot.data().count };
-    }),
-  );
-  return minBy(countedQueries, ({ count }) => count)?.tokenQuery ?? baseQuery;
+interface ListingIndex {
+  /** Holds the sort key, in each listing that the index includes. */
+  field: FieldPath;
+  orderedQuery: Query;
 }
 
-async function readCandidates(candidateQuery: Query, range: SortKeyRange, cursor: SearchCursor) {
+/** The index of the listings that have `token`, or of all listings for null. */
+function getListingIndex(firestore: Firestore, token: string | null): ListingIndex {
+  const field =
+    token === null
+      ? new FieldPath('sortKey')
+      : new FieldPath('sortKeysByToken', getTokenFieldName(token));
+  const listings = collection(firestore, 'listings');
+  return { field, orderedQuery: query(listings, orderBy(field), orderBy(documentId())) };
+}
+
+/** A match has every token of the query, so the rarest one gives the fewest candidates to read. */
+async function findRarestToken(firestore: Firestore, tokens: string[]): Promise<string | null> {
+  if (tokens.length <= 1) return tokens[0] ?? null;
+  const countRequests = tokens.map(async token => {
+    const { orderedQuery } = getListingIndex(firestore, token);
+    const snapshot = await getCountFromServer(query(orderedQuery, limit(MAX_CANDIDATE_COUNT)));
+    return { token, count: snapshot.data().count };
+  });
+  const tokenCounts = await pTimeout(Promise.all(countRequests), TIMEOUT_OPTIONS);
+  return minBy(tokenCounts, ({ count }) => count)?.token ?? null;
+}
+
+async function readCandidates(index: ListingIndex, range: SortKeyRange, cursor: SearchCursor) {
   const pageQuery = query(
-    candidateQuery,
-    where('sortKey', '>=', range.min),
-    where('sortKey', '<=', range.max),
+    index.orderedQuery,
+    where(index.field, '>=', range.min),
+    where(index.field, '<=', range.max),
     ...(cursor && cursor.sortKey >= range.min ? [startAfter(cursor.sortKey, cursor.id)] : []),
     limit(PAGE_SIZE),
   );
@@ -80,17 +89,16 @@ async function searchListings(
   { dispatch, getState, services }: StoreContext,
 ): Promise<SearchPage> {
   if (!getState().connection.isNetworkAvailable) throw new RequestError('offline');
-  const candidateQuery = await pTimeout(
-    chooseCandidateQuery(services.firebase.firestore, filter.queryText),
-    TIMEOUT_OPTIONS,
-  );
+  const { firestore } = services.firebase;
+  const token = await findRarestToken(firestore, getQueryTokens(filter.queryText));
+  const index = getListingIndex(firestore, token);
 
   const listings: Listing[] = [];
   let cursor = pageParam;
   for (const range of getSearchRanges(dispatch(getServerNow()))) {
     let hasMoreCandidates = !cursor || cursor.sortKey <= range.max;
     while (hasMoreCandidates) {
-      const candidates = await readCandidates(candidateQuery, range, cursor);
+      const candidates = await readCandidates(index, range, cursor);
       listings.push(...candidates.filter(listing => matchesFilter(listing, filter)));
       cursor = candidates.at(-1) ?? cursor;
       if (listings.length >= PAGE_SIZE) return { listings, nextCursor: cursor };
