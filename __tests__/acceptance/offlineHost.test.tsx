@@ -34,6 +34,16 @@ function createFirebaseLauncher(address) {
     createEmulatorClient({ address, persistence: getReactNativePersistence(authStorage) });
 }
 
+/** Auth leaves the timeout of its failed request running, which would keep Jest from exiting. */
+async function restoreAuthOffline(launchFirebase) {
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const firebase = launchFirebase();
+  await firebase.auth.authStateReady();
+  setTimeoutSpy.mock.results.forEach(({ value: timer }) => timer.unref());
+  setTimeoutSpy.mockRestore();
+  return firebase;
+}
+
 test('a lot that the host sold offline shows as sold on other devices after reconnecting', async () => {
   const { auctionId, bidder, services } = await openLiveAsHost();
   services.network.setAvailable(false);
@@ -88,9 +98,8 @@ test('a host who reopens the app offline is still signed in and carries on at th
   await screen.findByText(/1 change will sync/);
 
   screen.unmount();
-  const firebase = launchFirebase();
+  const firebase = await restoreAuthOffline(launchFirebase);
   renderApp(createTestServices(hostUser, { firebase, network, storage }));
-  await firebase.auth.authStateReady();
   await pressButton(/Office Premier League/);
 
   expect(await screen.findByRole('button', { name: 'Sold · 110' })).toBeOnTheScreen();
