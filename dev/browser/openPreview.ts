@@ -1,36 +1,15 @@
-import type { Browser, ConsoleMessage, Page, Route } from 'playwright-core';
-import { getEmulatorAddress, LOOPBACK_HOST } from '../emulators/emulatorAddress';
+import type { Browser, Page, Route } from 'playwright-core';
+import { getEmulatorAddress } from '../emulators/emulatorAddress';
 import type { TestAccount } from '../fixtures/testAccounts';
-import { METRO_PORTS } from '../startMetro';
+import { openDevicePage, type DevicePageOptions } from './openDevicePage';
 
 /** The first request makes Metro build the whole bundle. */
 const BUNDLE_TIMEOUT_MS = 300_000;
 
-export const DEVICES = {
-  smallPhone: { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
-  phone: { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
-  largeTextPhone: { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
-  tabletPortrait: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
-  tabletLandscape: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
-};
-export type DeviceName = keyof typeof DEVICES;
-
-interface PreviewPageOptions {
+interface PreviewOptions extends DevicePageOptions {
+  previewUrl: string;
   /** Signs in as this account. Without one, the page stays on Sign-in. */
   account?: TestAccount;
-  device?: DeviceName;
-  previewUrl?: string;
-  /** Receives each console error, console warning and uncaught exception. */
-  onProblem?(message: string): void;
-}
-
-/** Chromium itself logs each 4xx response, which is how an emulator answers a refused request. */
-function isProblem(message: ConsoleMessage): boolean {
-  const { host, ports } = getEmulatorAddress();
-  const isRefusedRequest =
-    /status of 4\d\d/.test(message.text()) &&
-    Object.values(ports).some(port => message.location().url.includes(`${host}:${port}/`));
-  return ['error', 'warning'].includes(message.type()) && !isRefusedRequest;
 }
 
 /** A browser has no system text size, so this applies AppText's largest scales to the stylesheet. */
@@ -43,31 +22,10 @@ async function enlargeText(route: Route): Promise<void> {
   await route.fulfill({ contentType: 'text/css', body });
 }
 
-/** Tells the page that the network went away or came back. */
-export async function setNetworkAvailable(page: Page, isAvailable: boolean): Promise<void> {
-  await page.evaluate(`window.dispatchEvent(new Event('${isAvailable ? 'online' : 'offline'}'))`);
-}
-
-/** Opens the preview as a new device of the given size, with that device's safe areas. */
-export async function openPreview(
-  browser: Browser,
-  options: PreviewPageOptions = {},
-): Promise<Page> {
-  const {
-    account,
-    device = 'phone',
-    previewUrl = `http://${LOOPBACK_HOST}:${METRO_PORTS.preview}`,
-    onProblem = console.error,
-  } = options;
-  const { insets, ...viewport } = DEVICES[device];
-  const page = await browser.newPage({ viewport, permissions: ['clipboard-write'] });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-
-  page.on('pageerror', error => onProblem(error.stack ?? error.message));
-  page.on('console', message => {
-    if (isProblem(message)) onProblem(message.text());
-  });
+/** Opens the browser preview of the app as a new device. */
+export async function openPreview(browser: Browser, options: PreviewOptions): Promise<Page> {
+  const { account, device, previewUrl } = options;
+  const page = await openDevicePage(browser, options);
   if (device === 'largeTextPhone') await page.route('**/preview.css', enlargeText);
   await page.addInitScript(
     `window.previewOptions = ${JSON.stringify({ address: getEmulatorAddress(), account })}`,

@@ -16,5 +16,7 @@ export async function renderSampleImage(
   await page.setContent(
     `<body style="margin:0"><svg viewBox="0 0 40 40">${SVG_CONTENTS[name]}</svg>`,
   );
-  return page.screenshot();
+  const image = await page.screenshot();
+  await page.close();
+  return image;
 }

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit';
 import type { OpRequest } from '../../../domain/schemas/op';
-import { setNetworkAvailable } from '../../browser/openPreview';
-import { buildAuctionState } from '../../fixtures/auctionFixtures';
+import { clickButton, clickTab, setNetworkAvailable } from '../../browser/pageActions';
+import { buildAuctionState, buildOpenOp } from '../../fixtures/auctionFixtures';
 import { recordFixtureOps } from '../../fixtures/resultFixtures';
 import { seedAuctionState } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
-import { clickButton, clickTab, type Scene } from '../scene';
+import type { Scene } from '../scene';
 
 const FIRST_LOT = { lotId: 'lot-1', round: 1 };
 const SECOND_LOT = { lotId: 'lot-2', round: 1 };
 const HOST_OPS: OpRequest[] = [
   { type: 'assignLot', ...FIRST_LOT, teamId: 'team-1', price: 300, seenTopBid: null },
   { type: 'updateTeam', teamId: 'team-2', changes: { budget: 1500 } },
-  { type: 'openLot', ...SECOND_LOT, previousLotId: null, deviceId: null },
+  buildOpenOp(SECOND_LOT.lotId),
   {
     type: 'placeBidForTeam',
     ...SECOND_LOT,
@@ -29,35 +28,27 @@ const HOST_OPS: OpRequest[] = [
   { type: 'returnLot', ...FIRST_LOT },
   { type: 'finish', previousLotId: null },
 ];
-/** More than one page of the log. */
-const EARLIER_OPS = range(60).map<OpRequest>(index => ({
-  type: 'updateTeam',
-  teamId: 'team-1',
-  changes: { budget: 1010 + index * 10 },
-}));
 
 export const scenes: Scene[] = [
   {
     name: 'activity',
-    devices: ['phone', 'largeTextPhone'],
-    async runScene({ openApp, captureState }) {
+    devices: ['phone', 'largeTextPhone', 'tabletLandscape'],
+    async runScene({ device, openApp, captureState }) {
       const spectator = await seedUser();
       const state = buildAuctionState({ auctionId: randomUUID(), spectators: [spectator] });
-      await seedAuctionState(recordFixtureOps(state, [...EARLIER_OPS, ...HOST_OPS], Date.now()));
+      await seedAuctionState(recordFixtureOps(state, HOST_OPS, Date.now()));
       const page = await openApp(spectator);
       await clickButton(page, /Office Premier League/);
       await clickButton(page, 'Report menu');
       await clickButton(page, 'Activity');
-      await page.getByText('Finished the auction').hover();
-      await captureState(page, 'changes');
-      await page.mouse.wheel(0, 10_000);
-      await captureState(page, 'next-page');
+      await captureState(page, 'changes', 'Finished the auction');
+      if (device !== 'phone') return;
+
       await setNetworkAvailable(page, false);
       await clickTab(page, 'Everything');
       await captureState(page, 'offline');
       await setNetworkAvailable(page, true);
-      await page.getByText('Finished the auction').waitFor();
-      await captureState(page, 'everything');
+      await captureState(page, 'everything', 'Finished the auction');
     },
   },
 ];

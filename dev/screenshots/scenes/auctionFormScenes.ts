@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core';
-import { setNetworkAvailable } from '../../browser/openPreview';
-import { seedAuction } from '../../seed/seedAuction';
-import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, type Scene } from '../scene';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickRadio, setNetworkAvailable } from '../../browser/pageActions';
+import { enterAsHost, seedHost } from '../enterAuction';
+import type { Scene } from '../scene';
+import { LARGE_AMOUNT } from '../sceneFixtures';
 
 async function showMoreOptions(page: Page) {
   await clickButton(page, 'More options');
@@ -12,13 +13,15 @@ async function showMoreOptions(page: Page) {
 export const scenes: Scene[] = [
   {
     name: 'form-create',
-    devices: ALL_DEVICES,
-    async runScene({ openApp, captureState }) {
-      const page = await openApp(await seedUser({ plan: 'pro' }));
+    devices: APP_DEVICES,
+    async runScene({ device, openApp, captureState }) {
+      const page = await openApp(await seedHost());
       await clickButton(page, 'Create auction');
       await page.getByLabel('Name').fill('Office Premier League');
-      await page.getByRole('radio', { name: 'Cricket' }).click();
+      await clickRadio(page, 'Cricket');
       await captureState(page, 'filled');
+      if (device !== 'phone') return;
+
       await clickButton(page, /^Starts/);
       await clickButton(page, 'Confirm');
       await showMoreOptions(page);
@@ -28,7 +31,7 @@ export const scenes: Scene[] = [
   {
     name: 'form-errors',
     async runScene({ openApp, captureState }) {
-      const page = await openApp(await seedUser({ plan: 'pro' }));
+      const page = await openApp(await seedHost());
       await clickButton(page, 'Create auction');
       await page.getByLabel('Bid timer in seconds').fill('5');
       await clickButton(page, 'Save and add teams');
@@ -39,14 +42,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-edit',
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      await seedAuction({
-        host,
+    async runScene(context) {
+      const { captureState } = context;
+      const { page } = await enterAsHost(context, {
         status: 'scheduled',
         settings: {
           unit: 'INR',
-          defaultBudget: 1_105_000_000,
+          defaultBudget: LARGE_AMOUNT,
           increment: 500_000,
           incrementTiers: [
             { fromAmount: 10_000_000, increment: 1_000_000 },
@@ -54,8 +56,6 @@ export const scenes: Scene[] = [
           ],
         },
       });
-      const page = await openApp(host);
-      await clickButton(page, /Office Premier League/);
       await clickButton(page, 'Auction options');
       await clickButton(page, 'Edit auction');
       await captureState(page, 'format-locked');

@@ -1,67 +1,56 @@
 import { range } from 'es-toolkit';
-import type { OpRequest } from '../../../domain/schemas/op';
-import type { AuctionFixture } from '../../fixtures/auctionFixtures';
+import type { DeviceName } from '../../browser/devices';
+import { buildOpenOp, type AuctionFixture } from '../../fixtures/auctionFixtures';
 import { buildClosedLots } from '../../fixtures/resultFixtures';
+import { LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
 import { seedCastAuction } from '../../seed/seedCastAuction';
 import { renderSampleImage } from '../sampleImages';
 import type { Scene, SceneContext } from '../scene';
+import {
+  buildExtremeBiddingFixture,
+  buildExtremeResultFixture,
+  buildLeagueFixture,
+  buildNumberDraftFixture,
+  buildOwnedTeams,
+  LARGE_AMOUNT,
+  LONG_TIMER_SEC,
+} from '../sceneFixtures';
+import { setCountdown } from '../setCountdown';
 
-const VIEWPORTS = {
-  hd: { width: 1280, height: 720 },
-  fullHd: { width: 1920, height: 1080 },
-  ultraHd: { width: 3840, height: 2160 },
-};
-const LEAGUE_SETTINGS = { defaultBudget: 12_000, defaultMaxSquad: 11, increment: 50 };
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
-const LARGE_AMOUNT = 1_105_000_000;
-/** In an outage, the Firestore SDK also tries a test image that the page's policy blocks. */
-const OUTAGE_LOG_PATTERN = /ERR_INTERNET_DISCONNECTED|cleardot\.gif/;
-
-function buildTeams(teamCount: number, names: string[] = []) {
-  return range(teamCount).map(index => (names[index] ? { name: names[index] } : {}));
-}
-
-function buildOpenOp(lotId: string): OpRequest {
-  return { type: 'openLot', lotId, round: 1, previousLotId: null, deviceId: null };
-}
-
-async function openBigScreen(
-  { browser, reportProblem }: SceneContext,
-  fixture: AuctionFixture,
-  viewport = VIEWPORTS.fullHd,
-) {
+async function openBigScreen({ openUrl }: SceneContext, fixture: AuctionFixture) {
   const auction = await seedCastAuction(fixture);
-  const page = await browser.newPage({ viewport });
-  page.on('pageerror', error => reportProblem(error.message));
-  page.on('console', message => {
-    const isOutage = OUTAGE_LOG_PATTERN.test(message.text());
-    if (['error', 'warning'].includes(message.type()) && !isOutage) reportProblem(message.text());
-  });
-  await page.goto(auction.url);
+  const page = await openUrl(auction.url);
   await page.getByText('Connecting', { exact: true }).waitFor({ state: 'detached' });
   return { ...auction, page };
 }
 
 /** A scene of one picture, without the buttons that fade after a few seconds. */
-function defineStillScene(name: string, fixture: AuctionFixture, viewport = VIEWPORTS.hd): Scene {
+function defineStillScene(
+  stateName: string,
+  fixture: AuctionFixture,
+  device: DeviceName = 'display720p',
+): Scene {
   return {
-    name: `big-screen-${name}`,
+    name: 'big-screen',
+    devices: [device],
     async runScene(context) {
-      const { page } = await openBigScreen(context, fixture, viewport);
+      const { page } = await openBigScreen(context, fixture);
       await page.locator('.display-controls').evaluate(controls => controls.remove());
       await page.locator('.sales-strip :is(li, p)').first().waitFor();
-      await context.captureState(page, `${viewport.height}p`);
+      await context.captureState(page, stateName);
     },
   };
 }
 
 const auctionScene: Scene = {
   name: 'big-screen-auction',
+  devices: ['display720p'],
   async runScene(context) {
-    const { page, submitOps, callAsHost, attachImage } = await openBigScreen(context, {
+    const { browser, captureState } = context;
+    const { page, auctionId, submitOps, callAsHost, attachImage } = await openBigScreen(context, {
       status: 'draft',
-      settings: { ...LEAGUE_SETTINGS, timerSec: 13 },
-      teams: buildTeams(6),
+      settings: { ...LEAGUE_SETTINGS, timerSec: LONG_TIMER_SEC },
+      teams: buildOwnedTeams(6),
       lots: [
         { role: 'All-rounder', basePrice: 500 },
         { role: 'Spinner', basePrice: 300 },
@@ -69,97 +58,73 @@ const auctionScene: Scene = {
         ...range(50).map(() => ({})),
       ],
     });
-    async function captureText(text: string, stateName: string) {
-      await page.getByText(text).first().waitFor();
-      await context.captureState(page, stateName);
-    }
     const topBid = { bidId: 'bid-1', teamId: 'team-2', amount: 1250 };
     const closeFields = { type: 'closeLot', round: 1, isIssuedOffline: false } as const;
 
-    await captureText('Starting soon', 'waiting');
+    await captureState(page, 'waiting', 'Starting soon');
     await submitOps({ type: 'start' });
-    await captureText('Get ready', 'between-lots');
+    await captureState(page, 'between-lots', 'Get ready');
     await submitOps(buildOpenOp('lot-1'));
-    await captureText('No bids yet', 'no-bid');
+    await captureState(page, 'no-bid', 'No bids yet');
+    await setCountdown(auctionId, 10_000);
     await submitOps({ type: 'placeBidForTeam', lotId: 'lot-1', round: 1, kind: 'bid', ...topBid });
-    await captureText('Going once', 'bidding');
-    await captureText('Waiting for the host', 'awaiting-host');
-    await attachImage(
-      { kind: 'lot', id: 'lot-1' },
-      await renderSampleImage(context.browser, 'portrait'),
-    );
-    await attachImage(
-      { kind: 'team', id: 'team-2' },
-      await renderSampleImage(context.browser, 'logo'),
-    );
+    await captureState(page, 'bidding', 'Going once');
+    await captureState(page, 'awaiting-host', 'Waiting for the host');
+    await attachImage({ kind: 'lot', id: 'lot-1' }, await renderSampleImage(browser, 'portrait'));
+    await attachImage({ kind: 'team', id: 'team-2' }, await renderSampleImage(browser, 'logo'));
     await submitOps({ type: 'pause' });
-    await captureText('Paused', 'paused');
+    await captureState(page, 'paused', 'Paused');
     await submitOps(
       { type: 'resume' },
       { ...closeFields, lotId: 'lot-1', trigger: 'sold', seenTopBid: topBid },
     );
-    await captureText('Sold for', 'sold');
+    await captureState(page, 'sold', 'Sold for');
     await submitOps(buildOpenOp('lot-2'), {
       ...closeFields,
       lotId: 'lot-2',
       trigger: 'unsold',
       seenTopBid: null,
     });
-    await captureText('No buyer', 'unsold');
+    await captureState(page, 'unsold', 'No buyer');
     await page.context().setOffline(true);
-    await captureText('Reconnecting', 'reconnecting');
+    await captureState(page, 'reconnecting', 'Reconnecting');
     await submitOps({ type: 'finish', previousLotId: null });
     await page.context().setOffline(false);
-    await captureText('Top sales', 'final-squads');
+    await captureState(page, 'final-squads', 'Top sales');
     await callAsHost('replaceCastUrl');
-    await captureText("This link isn't active", 'replaced');
+    await captureState(page, 'replaced', "This link isn't active");
   },
-};
-
-const EXTREME_FIXTURE: AuctionFixture = {
-  settings: {
-    name: `${LONG_NAME} Memorial Invitational Cup`,
-    defaultBudget: 2 * LARGE_AMOUNT,
-    unit: 'USD',
-  },
-  teams: buildTeams(20, [LONG_NAME, 'मुंबई इंडियंस', 'نسور القاهرة']),
-  lots: [
-    { label: LONG_NAME, role: 'Wicket-keeper and opening batter', basePrice: 20_000_000 },
-    { label: 'विराट कोहली', result: { teamId: 'team-2', price: LARGE_AMOUNT } },
-    { label: 'محمد صلاح', result: { teamId: 'team-3', price: 90_000_000 } },
-    { label: LONG_NAME, result: { teamId: 'team-4', price: 5000 } },
-  ],
 };
 
 export const scenes: Scene[] = [
   auctionScene,
-  defineStillScene('extremes', {
-    ...EXTREME_FIXTURE,
-    openLotId: 'lot-1',
-    bids: [{ teamId: 'team-1', amount: LARGE_AMOUNT }],
-  }),
-  defineStillScene('extremes-final', { ...EXTREME_FIXTURE, status: 'completed' }),
+  defineStillScene(
+    'league',
+    { ...buildLeagueFixture(), settings: LEAGUE_SETTINGS },
+    'display1080p',
+  ),
+  defineStillScene('extremes', buildExtremeBiddingFixture()),
+  defineStillScene('extremes-final', buildExtremeResultFixture()),
   defineStillScene(
     'manual-close',
     {
-      settings: { isManualClose: true, unit: 'INR', defaultBudget: 1_200_000_000 },
+      settings: {
+        isManualClose: true,
+        unit: 'INR',
+        defaultBudget: 1_200_000_000,
+        increment: 2_500_000,
+      },
       lots: [{ label: 'विराट कोहली', role: 'Batter', basePrice: 20_000_000 }],
       openLotId: 'lot-1',
       bids: [{ teamId: 'team-1', amount: LARGE_AMOUNT }],
     },
-    VIEWPORTS.ultraHd,
+    'display2160p',
   ),
-  defineStillScene('number-draft', {
-    settings: { name: 'Sunday Draft Order', format: 'number', defaultMaxSquad: 1, timerSec: 45 },
-    teams: buildTeams(10),
-    lots: [{ result: { teamId: 'team-4', price: 620 } }, ...range(9).map(() => ({}))],
-    openLotId: 'lot-7',
-    bids: [{ teamId: 'team-3', amount: 140 }],
-  }),
+  defineStillScene('number-draft', buildNumberDraftFixture()),
   defineStillScene('long-squads', {
     status: 'completed',
     settings: { defaultBudget: 60_000, defaultMaxSquad: 30 },
-    teams: buildTeams(10),
-    lots: buildClosedLots(350, 10),
+    teams: buildOwnedTeams(4),
+    lots: buildClosedLots(140, 4),
   }),
 ];

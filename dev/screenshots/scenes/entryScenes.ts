@@ -1,12 +1,15 @@
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { once, pick } from 'es-toolkit';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, rejectRequests, setNetworkAvailable } from '../../browser/pageActions';
 import { buildSampleAuctions } from '../../seed/sampleAuctions';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, type Scene } from '../scene';
+import type { Scene } from '../scene';
+import { buildLeagueFixture, LONG_TIMER_SEC } from '../sceneFixtures';
 
 const signInScene: Scene = {
   name: 'entry-sign-in',
-  devices: ALL_DEVICES,
+  devices: APP_DEVICES,
   async runScene({ device, openApp, captureState }) {
     const page = await openApp();
     await captureState(page, 'ready');
@@ -16,34 +19,43 @@ const signInScene: Scene = {
     await captureState(page, 'offline');
 
     await setNetworkAvailable(page, true);
-    await page.route('**/accounts:signInWithIdp*', route =>
-      route.fulfill({ status: 400, json: { error: { message: 'NETWORK_REQUEST_FAILED' } } }),
-    );
+    await rejectRequests(page, /signInWithIdp/, 'NETWORK_REQUEST_FAILED');
     await clickButton(page, 'Continue with Google');
     await clickButton(page, /New user/);
-    await page.getByText("Couldn't sign you in").waitFor();
-    await captureState(page, 'failed');
+    await captureState(page, 'failed', "Couldn't sign you in");
   },
 };
 
+/** Seeded once for all devices, because the sample auctions have hundreds of lots. */
+const seedUserWithAuctions = once(async () => {
+  const user = await seedUser({ plan: 'premium' });
+  const otherUser = await seedUser();
+  const fixtures = buildSampleAuctions({
+    premiumHost: user,
+    proHost: user,
+    basicHost: otherUser,
+    firstBidder: otherUser,
+    secondBidder: await seedUser(),
+  });
+  for (const fixture of fixtures) {
+    // A listed auction would appear in the Search scenes.
+    const settings = {
+      ...fixture.settings,
+      visibility: 'private' as const,
+      timerSec: LONG_TIMER_SEC,
+    };
+    const bidding = fixture.status === 'live' && pick(buildLeagueFixture(), ['openLotId', 'bids']);
+    await seedAuction({ ...fixture, ...bidding, settings, code: undefined });
+  }
+  return user;
+});
+
 const homeScene: Scene = {
   name: 'entry-home',
-  devices: ALL_DEVICES,
+  devices: APP_DEVICES,
   async runScene({ device, openApp, captureState }) {
-    const user = await seedUser({ plan: 'premium' });
-    const otherUser = await seedUser();
-    const fixtures = buildSampleAuctions({
-      premiumHost: user,
-      proHost: user,
-      basicHost: otherUser,
-      firstBidder: otherUser,
-      secondBidder: await seedUser(),
-    });
-    for (const fixture of fixtures) await seedAuction({ ...fixture, code: undefined });
-
-    const page = await openApp(user);
-    await page.getByText('Office Premier League').waitFor();
-    await captureState(page, 'auctions');
+    const page = await openApp(await seedUserWithAuctions());
+    await captureState(page, 'auctions', 'Office Premier League');
     if (device !== 'phone') return;
 
     await setNetworkAvailable(page, false);
@@ -55,7 +67,7 @@ const homeScene: Scene = {
 
 const joinScene: Scene = {
   name: 'entry-join',
-  devices: ['smallPhone', 'phone', 'largeTextPhone', 'tabletLandscape'],
+  devices: APP_DEVICES,
   async runScene({ device, openApp, captureState }) {
     const settings = { defaultBudget: 10_000, defaultMaxSquad: 11 };
     const takenTeams = [{ owner: await seedUser() }, { owner: await seedUser() }];
@@ -73,12 +85,10 @@ const joinScene: Scene = {
     };
 
     const page = await openApp(await seedUser());
-    await page.getByText('Create your first auction').waitFor();
-    await captureState(page, 'empty-home');
+    await captureState(page, 'empty-home', 'Create your first auction');
     await clickButton(page, 'Join with code');
     await page.getByLabel('Join code').fill('11111111');
-    await page.getByText('Code not found').waitFor();
-    await captureState(page, 'not-found');
+    await captureState(page, 'not-found', 'Code not found');
 
     for (const [stateName, fixture] of Object.entries(fixturesByState)) {
       const { code } = await seedAuction({ status: 'scheduled', ...fixture });

@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickTab, setNetworkAvailable } from '../../browser/pageActions';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
 import { getPlayerName } from '../../fixtures/sampleNames';
-import { seedAuction } from '../../seed/seedAuction';
-import { seedUser } from '../../seed/seedUser';
+import { CRICKET_ROLES } from '../../seed/sampleAuctions';
+import { enterAsHost } from '../enterAuction';
 import { renderSampleImage } from '../sampleImages';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+import type { Scene, SceneContext } from '../scene';
 
-const ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper'];
 const SIGN_UP_FORM = [
   'Office Premier League sign-ups',
   'Full Name,Mobile,What do you play as?,Base price (lakh)',
@@ -18,19 +18,13 @@ const SIGN_UP_FORM = [
   'Tom Whitfield,0000000004,Spinner,Retained',
   ',0000000005,Batter,20',
   'Priya Nair,0000000006,Batter,20 to 30',
-  ...range(90).map(index => `${getPlayerName(index % 89)},,${ROLES[index % ROLES.length]},20`),
+  ...range(90).map(
+    index => `${getPlayerName(index % 89)},,${CRICKET_ROLES[index % CRICKET_ROLES.length]},20`,
+  ),
 ].join('\n');
 
-async function openSetup({ openApp }: SceneContext, fixture: AuctionFixture = {}) {
-  const host = await seedUser({ plan: 'pro' });
-  await seedAuction({ host, status: 'draft', ...fixture });
-  const page = await openApp(host);
-  await clickButton(page, /Office Premier League/);
-  return page;
-}
-
-async function openImport(context: SceneContext, fixture?: AuctionFixture) {
-  const page = await openSetup(context, fixture);
+async function openImport(context: SceneContext, fixture: AuctionFixture) {
+  const { page } = await enterAsHost(context, { status: 'draft', ...fixture });
   await clickTab(page, /Lots/);
   await clickButton(page, 'Import list');
   return page;
@@ -63,7 +57,7 @@ function chooseImage(page: Page, buttonName: string, buffer: Buffer) {
 export const scenes: Scene[] = [
   {
     name: 'import-file',
-    devices: ALL_DEVICES,
+    devices: APP_DEVICES,
     async runScene(context) {
       const { captureState } = context;
       const page = await openImport(context, {
@@ -94,8 +88,7 @@ export const scenes: Scene[] = [
           .map(index => `Player ${index}`)
           .join('\n'),
       );
-      await page.getByText(/can have up to/).waitFor();
-      await captureState(page, 'over-limit');
+      await captureState(page, 'over-limit', /can have up to/);
       await clickButton(page, 'Change list');
       await page
         .getByLabel(/Or type/)
@@ -117,7 +110,7 @@ export const scenes: Scene[] = [
       const { captureState } = context;
       const logo = await renderSampleImage(context.browser, 'logo');
       const portrait = await renderSampleImage(context.browser, 'portrait');
-      const page = await openSetup(context);
+      const { page } = await enterAsHost(context, { status: 'draft' });
       await clickButton(page, /Harbour Hawks/);
       await clickButton(page, /^Edit team/);
       await captureState(page, 'no-logo');

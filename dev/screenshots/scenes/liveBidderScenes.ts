@@ -6,20 +6,26 @@ import {
   openNextLot,
   placeBidForTeam,
 } from '../../../src/store/actions/liveActions';
-import { setNetworkAvailable } from '../../browser/openPreview';
-import { mergeDocument } from '../../seed/adminDatabase';
-import { seedUser } from '../../seed/seedUser';
+import { APP_DEVICES } from '../../browser/devices';
 import {
-  buildExtremeFixture,
-  buildLeagueFixture,
-  buildOwnedTeams,
-  enterAuction,
-  LEAGUE_SETTINGS,
-  runWithClient,
-  seedHost,
+  clickButton,
+  clickTab,
+  setNetworkAvailable,
+  stallRequests,
   waitForText,
-} from '../liveSceneSupport';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+} from '../../browser/pageActions';
+import { LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
+import { seedUser } from '../../seed/seedUser';
+import { enterAuction, seedHost } from '../enterAuction';
+import { runWithClient } from '../runWithClient';
+import type { Scene, SceneContext } from '../scene';
+import {
+  buildExtremeBiddingFixture,
+  buildLeagueFixture,
+  buildNumberDraftFixture,
+  buildOwnedTeams,
+} from '../sceneFixtures';
+import { setCountdown } from '../setCountdown';
 
 async function enterLeagueAsBidder(context: SceneContext) {
   const [host, bidder] = [await seedHost(), await seedUser()];
@@ -32,13 +38,12 @@ async function enterLeagueAsBidder(context: SceneContext) {
 async function captureSale(context: SceneContext) {
   const { page, auctionId, host } = await enterLeagueAsBidder(context);
   await waitForText(page, "You've been outbid");
-  await mergeDocument(`auctions/${auctionId}`, { lotEndsAt: Date.now() + 6500 });
+  await setCountdown(auctionId, 7000);
   await context.captureState(page, 'outbid');
   await runWithClient(host, auctionId, async client => {
     // If the countdown has already expired, the host's device closes the lot by itself.
     client.store.dispatch(closeOpenLot(auctionId, 'sold'));
-    await waitForText(page, 'base price');
-    await context.captureState(page, 'sold');
+    await context.captureState(page, 'sold', 'base price');
   });
 }
 
@@ -68,49 +73,42 @@ async function captureLists(context: SceneContext) {
   await page.mouse.wheel(0, 280);
   await captureState(page, 'scrolled');
   await clickButton(page, /^Arjun Mehta/);
-  await mergeDocument(`auctions/${auctionId}`, { lotEndsAt: Date.now() - 5000 });
-  await waitForText(page, 'Waiting for the host');
-  await captureState(page, 'waiting-for-host');
+  await setCountdown(auctionId, -5000);
+  await captureState(page, 'waiting-for-host', 'Waiting for the host');
   await setNetworkAvailable(page, false);
   await captureState(page, 'offline');
 }
 
 async function captureRound(context: SceneContext) {
   const { page, auctionId, host } = await enterLeagueAsBidder(context);
-  async function captureOnText(text: string, stateName: string) {
-    await waitForText(page, text);
-    await context.captureState(page, stateName);
-  }
   await runWithClient(host, auctionId, async client => {
     await clickButton(page, 'Bid 1,300');
-    await captureOnText("You're leading", 'leading');
+    await context.captureState(page, 'leading', "You're leading");
     client.runHostAction(closeOpenLot(auctionId, 'sold'));
-    await captureOnText('You won', 'won');
+    await context.captureState(page, 'won', 'You won');
     client.runHostAction(openNextLot(auctionId));
-    await captureOnText('No bids yet', 'no-bid');
+    await context.captureState(page, 'no-bid', 'No bids yet');
     client.runHostAction(
       placeBidForTeam(auctionId, { teamId: 'team-5', kind: 'bid', amount: 3500 }),
     );
-    await captureOnText("You can't afford", 'over-budget');
+    await context.captureState(page, 'over-budget', "You can't afford");
     client.runHostAction(enqueueOp(auctionId, { type: 'pause' }));
-    await captureOnText('Paused by the host', 'paused');
+    await context.captureState(page, 'paused', 'Paused by the host');
     client.runHostAction(enqueueOp(auctionId, { type: 'resume' }));
     client.runHostAction(closeOpenLot(auctionId, 'unsold'));
-    await captureOnText('another round', 'unsold');
+    await context.captureState(page, 'unsold', 'another round');
     client.runHostAction(finishAuction(auctionId));
-    await captureOnText('Auction complete', 'completed');
+    await context.captureState(page, 'completed', 'Auction complete');
   });
 }
 
 async function captureUnconfirmedBid(context: SceneContext) {
   const { page } = await enterLeagueAsBidder(context);
   await waitForText(page, "You've been outbid");
-  // A route that is never answered stalls Firestore's writes and leaves its listeners running.
-  await page.route(/Firestore\/Write/, () => {});
+  await stallRequests(page, /Firestore\/Write/);
   await clickButton(page, 'Bid 1,300');
   await context.captureState(page, 'sending');
-  await waitForText(page, 'not confirmed');
-  await context.captureState(page, 'unconfirmed');
+  await context.captureState(page, 'unconfirmed', 'not confirmed');
 }
 
 async function captureLobby(context: SceneContext) {
@@ -122,33 +120,23 @@ async function captureLobby(context: SceneContext) {
     teams: buildOwnedTeams(6, bidder),
     lots: range(66).map(() => ({})),
   });
-  await waitForText(page, 'Not started yet');
-  await context.captureState(page, 'scheduled');
+  await context.captureState(page, 'scheduled', 'Not started yet');
   await clickButton(page, 'Auction menu');
   await clickButton(page, 'Change team');
   await context.captureState(page, 'change-team');
   await clickButton(page, 'Close');
   await runWithClient(host, auctionId, async client => {
     client.runHostAction(enqueueOp(auctionId, { type: 'cancel' }));
-    await waitForText(page, 'Auction cancelled');
-    await context.captureState(page, 'cancelled');
+    await context.captureState(page, 'cancelled', 'Auction cancelled');
   });
 }
 
 async function captureNumberDraft(context: SceneContext) {
   const bidder = await seedUser();
-  const { page } = await enterAuction(context, bidder, {
-    settings: { name: 'Sunday Draft Order', format: 'number', defaultMaxSquad: 1, timerSec: 60 },
-    teams: buildOwnedTeams(10, bidder),
-    lots: range(10).map(() => ({})),
-    openLotId: 'lot-7',
-    bids: [{ teamId: 'team-3', amount: 120 }],
-  });
-  await waitForText(page, 'Random draw');
-  await context.captureState(page, 'drawn');
+  const { page } = await enterAuction(context, bidder, buildNumberDraftFixture(bidder));
+  await context.captureState(page, 'drawn', 'Random draw');
   await clickButton(page, 'Skip');
-  await waitForText(page, 'You skipped');
-  await context.captureState(page, 'skipped');
+  await context.captureState(page, 'skipped', 'You skipped');
 }
 
 async function captureTeamAuction(context: SceneContext) {
@@ -169,12 +157,10 @@ async function captureTeamAuction(context: SceneContext) {
     ],
     openLotId: 'lot-2',
   });
-  await waitForText(page, 'Your squad is complete');
-  await context.captureState(page, 'squad-full');
+  await context.captureState(page, 'squad-full', 'Your squad is complete');
   await runWithClient(host, auctionId, async client => {
     client.runHostAction(enqueueOp(auctionId, { type: 'removeParticipant', userId: bidder.id }));
-    await waitForText(page, 'no longer in this auction');
-    await context.captureState(page, 'removed');
+    await context.captureState(page, 'removed', 'no longer in this auction');
   });
 }
 
@@ -184,19 +170,17 @@ async function captureSpectator(context: SceneContext) {
     ...buildLeagueFixture(),
     spectators: [spectator],
   });
-  await waitForText(page, 'via host');
-  await context.captureState(page, 'lot-open');
+  await context.captureState(page, 'lot-open', 'via host');
 }
 
 async function captureExtremes(context: SceneContext) {
   const bidder = await seedUser();
-  const { page } = await enterAuction(context, bidder, buildExtremeFixture(bidder));
-  await waitForText(page, "You've been outbid");
-  await context.captureState(page, 'lot-open');
+  const { page } = await enterAuction(context, bidder, buildExtremeBiddingFixture(bidder));
+  await context.captureState(page, 'lot-open', "You've been outbid");
 }
 
 export const scenes: Scene[] = [
-  { name: 'live-bidder-sale', devices: ALL_DEVICES, runScene: captureSale },
+  { name: 'live-bidder-sale', devices: APP_DEVICES, runScene: captureSale },
   { name: 'live-bidder-lists', runScene: captureLists },
   { name: 'live-bidder-round', runScene: captureRound },
   { name: 'live-bidder-stall', runScene: captureUnconfirmedBid },

@@ -1,22 +1,23 @@
 import { range } from 'es-toolkit';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickTab, setNetworkAvailable, waitForText } from '../../browser/pageActions';
+import { enterAsHost, enterAuction, seedHost } from '../enterAuction';
+import type { Scene, SceneContext } from '../scene';
 import {
-  buildExtremeFixture,
+  buildExtremeBiddingFixture,
   buildLeagueFixture,
   buildOwnedTeams,
-  enterAuction,
-  seedHost,
-  waitForText,
-} from '../liveSceneSupport';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+  LONG_TIMER_SEC,
+} from '../sceneFixtures';
+import { setCountdown } from '../setCountdown';
 
 async function captureSale(context: SceneContext) {
-  const host = await seedHost();
-  const { page } = await enterAuction(context, host, { ...buildLeagueFixture(), host });
+  const { page, auctionId } = await enterAsHost(context, buildLeagueFixture());
   await waitForText(page, 'Sold · 1,250');
+  await setCountdown(auctionId, 22_000);
   await context.captureState(page, 'lot-open');
   await clickButton(page, 'Sold · 1,250');
-  await context.captureState(page, 'between-lots');
+  await context.captureState(page, 'between-lots', 'Next player');
 }
 
 async function captureWholeAuction(context: SceneContext) {
@@ -25,15 +26,14 @@ async function captureWholeAuction(context: SceneContext) {
   const { page } = await enterAuction(context, host, {
     host,
     status: 'draft',
-    settings: { timerSec: 90, defaultMinSquad: 0 },
+    settings: { timerSec: LONG_TIMER_SEC, defaultMinSquad: 0 },
     teams: buildOwnedTeams(12, host),
     lots: [{}, {}],
   });
   await clickButton(page, 'Open auction room');
   await captureState(page, 'ready');
   await clickButton(page, 'Start auction');
-  await waitForText(page, 'Next player');
-  await captureState(page, 'started');
+  await captureState(page, 'started', 'Next player');
   await clickButton(page, 'Next player');
   await captureState(page, 'no-bid');
   await setNetworkAvailable(page, false);
@@ -63,9 +63,7 @@ async function captureWholeAuction(context: SceneContext) {
 }
 
 async function captureNotReady(context: SceneContext) {
-  const host = await seedHost();
-  const { page } = await enterAuction(context, host, {
-    host,
+  const { page } = await enterAsHost(context, {
     status: 'scheduled',
     teams: [{}],
     lots: [{}],
@@ -75,10 +73,8 @@ async function captureNotReady(context: SceneContext) {
 }
 
 async function captureNumberDraft(context: SceneContext) {
-  const host = await seedHost();
-  const { page } = await enterAuction(context, host, {
-    host,
-    settings: { name: 'Sunday Draft Order', format: 'number', timerSec: 60 },
+  const { page } = await enterAsHost(context, {
+    settings: { name: 'Sunday Draft Order', format: 'number', timerSec: LONG_TIMER_SEC },
     lots: range(6).map(() => ({})),
   });
   await clickTab(page, 'Undrawn');
@@ -92,15 +88,14 @@ async function captureNumberDraft(context: SceneContext) {
 
 async function captureExtremes(context: SceneContext) {
   const host = await seedHost();
-  const { page } = await enterAuction(context, host, { ...buildExtremeFixture(host), host });
-  await waitForText(page, /^Sold · /);
-  await context.captureState(page, 'lot-open');
+  const { page } = await enterAuction(context, host, { ...buildExtremeBiddingFixture(host), host });
+  await context.captureState(page, 'lot-open', /^Sold · /);
   await clickButton(page, /^Sold · /);
   await context.captureState(page, 'sold');
 }
 
 export const scenes: Scene[] = [
-  { name: 'live-host-sale', devices: ALL_DEVICES, runScene: captureSale },
+  { name: 'live-host-sale', devices: APP_DEVICES, runScene: captureSale },
   { name: 'live-host-auction', runScene: captureWholeAuction },
   { name: 'live-host-lobby', runScene: captureNotReady },
   { name: 'live-host-numbers', runScene: captureNumberDraft },

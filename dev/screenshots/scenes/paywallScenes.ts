@@ -1,19 +1,20 @@
 import type { Page } from 'playwright-core';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickRadio, clickTab, setNetworkAvailable } from '../../browser/pageActions';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
+import type { Scene, SceneContext } from '../scene';
 
 async function openPaywall({ openApp }: SceneContext): Promise<Page> {
   const page = await openApp(await seedUser());
   await clickButton(page, 'Create auction');
-  await page.getByRole('radio', { name: /^Pro,/ }).click();
+  await clickRadio(page, /^Pro,/);
   return page;
 }
 
 export const scenes: Scene[] = [
   {
     name: 'paywall-layout',
-    devices: ALL_DEVICES,
+    devices: APP_DEVICES,
     async runScene(context) {
       await context.captureState(await openPaywall(context), 'tiers');
     },
@@ -30,14 +31,13 @@ export const scenes: Scene[] = [
 
       await clickButton(page, /Your plan/i);
       await captureState(page, 'upgrade');
-      await page.getByRole('radio', { name: /^Basic/ }).click();
+      await clickRadio(page, /^Basic/);
       await captureState(page, 'downgrade');
       await clickButton(page, /^Switch to Basic/);
       await clickButton(page, 'Pay');
-      await page.getByText('Change booked').waitFor();
-      await captureState(page, 'scheduled');
+      await captureState(page, 'scheduled', 'Change booked');
 
-      await page.getByRole('radio', { name: /^Premium/ }).click();
+      await clickRadio(page, /^Premium/);
       await clickButton(page, /^Get Premium/);
       await clickButton(page, /^Wait for approval/);
       await captureState(page, 'pending');
@@ -47,34 +47,30 @@ export const scenes: Scene[] = [
     name: 'paywall-purchase',
     async runScene(context) {
       const page = await openPaywall(context);
-      async function captureText(stateName: string, text: string) {
-        await page.getByText(text).waitFor({ timeout: 60_000 });
-        await context.captureState(page, stateName);
-      }
 
       await setNetworkAvailable(page, false);
-      await captureText('offline', 'Reconnect to subscribe');
+      await context.captureState(page, 'offline', 'Reconnect to subscribe');
       await setNetworkAvailable(page, true);
 
       await clickButton(page, /^Get Pro/);
       await clickButton(page, 'Cancel');
-      await captureText('cancelled', "haven't been charged");
+      await context.captureState(page, 'cancelled', "haven't been charged");
 
       await clickButton(page, /^Get Pro/);
       await clickButton(page, /^Decline/);
-      await captureText('failed', "didn't go through");
+      await context.captureState(page, 'failed', "didn't go through");
 
       await clickButton(page, 'Retry');
       await clickButton(page, /^Answer slowly/);
       await context.captureState(page, 'waiting');
-      await captureText('unanswered', "hasn't answered");
+      await context.captureState(page, 'timed-out', "hasn't answered");
 
       await clickButton(page, 'Close');
       // The prices stay cached for a second.
       await page.waitForTimeout(2000);
       await clickButton(page, 'Create auction');
       await context.captureState(page, 'loading');
-      await captureText('error', "Couldn't load the prices");
+      await context.captureState(page, 'error', "Couldn't load the prices");
     },
   },
 ];

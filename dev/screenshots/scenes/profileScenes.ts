@@ -1,31 +1,35 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { placeBidForTeam } from '../../../src/store/actions/liveActions';
-import { setNetworkAvailable } from '../../browser/openPreview';
-import { HeadlessClient } from '../../headless/HeadlessClient';
-import { createHeadlessServices } from '../../headless/headlessServices';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickTab, setNetworkAvailable, waitForText } from '../../browser/pageActions';
 import { mergeDocument } from '../../seed/adminDatabase';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, clickTab, type Scene } from '../scene';
+import { enterAsHost, seedHost } from '../enterAuction';
+import { runWithClient } from '../runWithClient';
+import type { Scene } from '../scene';
+import { EXTREME_PLAYER_NAMES, LARGE_AMOUNT } from '../sceneFixtures';
 
 export const scenes: Scene[] = [
   {
     name: 'profile',
-    devices: ALL_DEVICES,
-    async runScene({ openApp, captureState }) {
+    devices: APP_DEVICES,
+    async runScene({ device, openApp, captureState }) {
       const page = await openApp(await seedUser({ displayName: 'Tom Becker', plan: 'pro' }));
       await clickTab(page, 'Profile');
-      await page.getByText('Manage plan').waitFor();
-      await captureState(page, 'pro');
+      await captureState(page, 'pro', 'Manage plan');
       await clickButton(page, 'Help');
       await clickButton(page, 'How do I join an auction?');
       await captureState(page, 'help');
+      if (device !== 'phone') return;
+      await page.getByLabel('Search Help').fill('umpire');
+      await captureState(page, 'help-no-match', 'No answer found');
     },
   },
   {
-    name: 'profileStates',
+    name: 'profile-states',
     async runScene({ openApp, captureState }) {
-      const displayName = 'Venkatanarasimha Rajuvaripeta Subramanya';
+      const [displayName] = EXTREME_PLAYER_NAMES;
       const user = await seedUser({ displayName, plan: 'premium' });
       await seedAuction({ host: user, status: 'completed' });
       await mergeDocument(`users/${user.id}`, {
@@ -35,8 +39,7 @@ export const scenes: Scene[] = [
       });
       const page = await openApp(user);
       await clickTab(page, 'Profile');
-      await page.getByText('See plans').waitFor();
-      await captureState(page, 'expired');
+      await captureState(page, 'expired', 'See plans');
 
       const steps = [
         { button: 'Edit name', stateName: 'edit-name', exitButton: 'Close' },
@@ -55,12 +58,10 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'profileStates',
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      await seedAuction({ host });
-      const page = await openApp(host);
-      await clickButton(page, /Office Premier League/);
+    name: 'profile-offline',
+    async runScene(context) {
+      const { captureState } = context;
+      const { page } = await enterAsHost(context, {});
       await page.getByRole('button', { name: 'Pause' }).waitFor();
       await setNetworkAvailable(page, false);
       for (const name of ['Pause', /^Resume/, 'Back']) await clickButton(page, name);
@@ -72,7 +73,7 @@ export const scenes: Scene[] = [
   {
     name: 'notification',
     async runScene({ openApp, captureState }) {
-      const [host, owner] = [await seedUser({ plan: 'pro' }), await seedUser()];
+      const [host, owner] = [await seedHost(), await seedUser()];
       const { auctionId } = await seedAuction({
         host,
         settings: { defaultBudget: 2_000_000_000 },
@@ -80,20 +81,14 @@ export const scenes: Scene[] = [
         openLotId: 'lot-1',
       });
       const page = await openApp(owner);
-      await page.getByText('Now bidding').waitFor();
+      await waitForText(page, 'Now bidding');
 
-      const hostClient = new HeadlessClient(createHeadlessServices(host));
-      try {
-        await hostClient.signIn();
-        await hostClient.openAuction(auctionId);
+      await runWithClient(host, auctionId, async hostClient => {
         hostClient.runHostAction(
-          placeBidForTeam(auctionId, { teamId: 'team-2', kind: 'bid', amount: 1_105_000_000 }),
+          placeBidForTeam(auctionId, { teamId: 'team-2', kind: 'bid', amount: LARGE_AMOUNT }),
         );
-        await page.getByText(/^Key bid/).waitFor();
-        await captureState(page, 'key-bid-banner');
-      } finally {
-        await hostClient.closeClient();
-      }
+        await captureState(page, 'key-bid-banner', /^Key bid/);
+      });
     },
   },
 ];

@@ -1,61 +1,56 @@
 import { range } from 'es-toolkit';
-import type { Page } from 'playwright-core';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import {
+  clickButton,
+  clickRadio,
+  scrollContent,
+  setNetworkAvailable,
+  waitForText,
+} from '../../browser/pageActions';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
 import { buildClosedLots } from '../../fixtures/resultFixtures';
-import { seedAuction } from '../../seed/seedAuction';
+import { LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, type Scene } from '../scene';
+import { enterAsHost, enterAuction } from '../enterAuction';
+import type { Scene } from '../scene';
+import { buildExtremeResultFixture, buildOwnedTeams } from '../sceneFixtures';
 
-function seedCompletedAuction(fixture: AuctionFixture) {
-  return seedAuction({
-    status: 'completed',
-    settings: { defaultBudget: 10_000, defaultMaxSquad: 11 },
-    teams: range(6).map(() => ({})),
-    lots: buildClosedLots(60, 6),
-    ...fixture,
-  });
-}
-
-async function openReport(page: Page) {
-  await clickButton(page, /Office Premier League/);
-  await page.getByRole('button', { name: 'Export CSV' }).waitFor();
-}
-
-async function scrollReport(page: Page, distance: number) {
-  await page.mouse.move(150, 400);
-  await page.mouse.wheel(0, distance);
-}
+const COMPLETED_LEAGUE: AuctionFixture = {
+  status: 'completed',
+  settings: LEAGUE_SETTINGS,
+  teams: buildOwnedTeams(6),
+  lots: buildClosedLots(60, 6),
+};
 
 export const scenes: Scene[] = [
   {
     name: 'report-host',
-    devices: ALL_DEVICES,
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      await seedCompletedAuction({ host });
-      const page = await openApp(host);
-      await openReport(page);
-      await captureState(page, 'summary');
+    devices: APP_DEVICES,
+    async runScene(context) {
+      const { captureState } = context;
+      const { page } = await enterAsHost(context, COMPLETED_LEAGUE);
+      await captureState(page, 'summary', 'Export CSV');
       await clickButton(page, /^Metro Mavericks, spent/);
-      await scrollReport(page, 300);
+      await scrollContent(page, 300);
       await captureState(page, 'squad');
+      if (context.device !== 'phone') return;
+
       await clickButton(page, /^Share the squad/);
       await captureState(page, 'squad-image');
     },
   },
   {
     name: 'report-correction',
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      await seedCompletedAuction({ host, teams: [{}, {}, { maxSquad: 9 }, {}, {}, {}] });
-      const page = await openApp(host);
-      await openReport(page);
+    async runScene(context) {
+      const { captureState } = context;
+      const teams = [{}, {}, { maxSquad: 9 }, {}, {}, {}];
+      const { page } = await enterAsHost(context, { ...COMPLETED_LEAGUE, teams });
+      await waitForText(page, 'Export CSV');
       await clickButton(page, 'Report menu');
       await captureState(page, 'menu');
       await clickButton(page, 'Close');
       await setNetworkAvailable(page, false);
-      await scrollReport(page, 850);
+      await scrollContent(page, 850);
       await captureState(page, 'offline');
       await clickButton(page, /, (Harbour|Metro|Summit|Royal|Coastal) \w+, /);
       await captureState(page, 'sale');
@@ -71,23 +66,20 @@ export const scenes: Scene[] = [
   },
   {
     name: 'report-running',
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'premium' });
-      await seedAuction({
-        host,
+    async runScene(context) {
+      const { captureState } = context;
+      const { page } = await enterAsHost(context, {
         settings: { unit: 'INR', defaultBudget: 1_200_000_000 },
-        teams: range(20).map(() => ({})),
+        teams: buildOwnedTeams(20),
         lots: range(12).map(index => ({
           basePrice: 20_000_000,
           result: index < 3 ? 'unsold' : undefined,
         })),
       });
-      const page = await openApp(host);
-      await clickButton(page, /Office Premier League/);
       await clickButton(page, 'Auction menu');
       await clickButton(page, /^Another round/);
       await captureState(page, 'reoffer');
-      await page.getByRole('radio', { name: /Only some/ }).click();
+      await clickRadio(page, /Only some/);
       await page.getByRole('checkbox', { name: /Sam Okafor/ }).click();
       await captureState(page, 'reoffer-checklist');
       await clickButton(page, 'Done');
@@ -97,7 +89,7 @@ export const scenes: Scene[] = [
       await captureState(page, 'lot-picker');
       await clickButton(page, /^Lucía Fernández/);
       await captureState(page, 'buyer-picker');
-      await page.getByRole('radio', { name: /Metro Mavericks/ }).click();
+      await clickRadio(page, /Metro Mavericks/);
       await captureState(page, 'assign');
       await clickButton(page, 'Assign player');
       await clickButton(page, 'Auction menu');
@@ -107,11 +99,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'report-empty',
-    async runScene({ openApp, captureState }) {
+    async runScene(context) {
+      const { captureState } = context;
       const spectator = await seedUser();
-      await seedAuction({ spectators: [spectator] });
-      const page = await openApp(spectator);
-      await clickButton(page, /Office Premier League/);
+      const { page } = await enterAuction(context, spectator, { spectators: [spectator] });
       await clickButton(page, 'Auction menu');
       await setNetworkAvailable(page, false);
       await clickButton(page, 'Report');
@@ -123,31 +114,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'report-limits',
-    devices: ['smallPhone', 'tabletPortrait'],
-    async runScene({ openApp, captureState }) {
+    devices: ['smallPhone'],
+    async runScene(context) {
+      const { captureState } = context;
       const owner = await seedUser();
-      const names = ['Royal Challengers of the Northern Valley', 'मुंबई इंडियंस', 'نسور الصحراء'];
-      const labels = [
-        'Maximiliana Wolfeschlegel-Bergerdorff Jr',
-        'श्रीकृष्ण त्रिवेदी',
-        'محمد عبد الرحمن',
-      ];
-      await seedCompletedAuction({
-        settings: { defaultBudget: 2_000_000_000 },
-        teams: [
-          ...names.map((name, index) => (index === 0 ? { name, owner } : { name })),
-          ...range(17).map(() => ({})),
-        ],
-        lots: labels.map((label, index) => ({
-          label,
-          result: { teamId: 'team-1', price: 1_105_000_000 / 10 ** index },
-        })),
-      });
-      const page = await openApp(owner);
-      await openReport(page);
-      await captureState(page, 'summary');
+      const { page } = await enterAuction(context, owner, buildExtremeResultFixture(owner));
+      await captureState(page, 'summary', 'Export CSV');
       await clickButton(page, /^Royal Challengers.*, spent/);
-      await scrollReport(page, 400);
+      await scrollContent(page, 400);
       await captureState(page, 'squad');
       await clickButton(page, 'Share my squad');
       await captureState(page, 'squad-image');

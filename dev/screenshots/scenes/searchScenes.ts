@@ -1,15 +1,24 @@
 import { addDays, setHours, startOfDay } from 'date-fns';
-import { once, range } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import type { AuctionSettings } from '../../../domain/schemas/auction';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import {
+  clickButton,
+  clickRadio,
+  clickTab,
+  rejectRequests,
+  setNetworkAvailable,
+  stallRequests,
+} from '../../browser/pageActions';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
 import { mergeDocument, readCollection } from '../../seed/adminDatabase';
+import { LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
-
-const FIRESTORE_URL_PATTERN = /google\.firestore|runAggregationQuery/;
+import { seedHost } from '../enterAuction';
+import type { Scene, SceneContext } from '../scene';
+import { buildLeagueFixture, buildOwnedTeams } from '../sceneFixtures';
 
 function buildUpcomingAuction(
   settings: Partial<AuctionSettings>,
@@ -20,20 +29,15 @@ function buildUpcomingAuction(
   return {
     status: 'scheduled',
     settings: { ...settings, visibility: 'listed', scheduledAt },
-    teams: range(teamCount).map(() => ({})),
+    teams: buildOwnedTeams(teamCount),
   };
 }
 
 /** Every user sees the same listings, so they are seeded once for all devices. */
 const seedListings = once(async () => {
-  const host = await seedUser({ displayName: 'Priya Sharma', plan: 'premium' });
+  const host = await seedHost();
   const fixtures: AuctionFixture[] = [
-    {
-      settings: { visibility: 'listed', defaultMaxSquad: 15 },
-      teams: range(6).map(() => ({})),
-      lots: range(90).map(index => (index < 38 ? { result: 'unsold' } : {})),
-      openLotId: 'lot-39',
-    },
+    { ...buildLeagueFixture(), settings: { ...LEAGUE_SETTINGS, visibility: 'listed' } },
     buildUpcomingAuction({ name: 'Riverside Futsal League', sport: 'Football' }, 1, 8),
     buildUpcomingAuction({ name: 'City Padel League', sport: 'Padel', format: 'team' }, 16, 12),
     buildUpcomingAuction({ name: 'मुंबई सोसायटी प्रीमियर लीग', sport: 'Kabaddi' }, 2, 20),
@@ -62,7 +66,7 @@ async function enterQuery(page: Page, queryText: string, expectedText: string): 
 export const scenes: Scene[] = [
   {
     name: 'search',
-    devices: ALL_DEVICES,
+    devices: APP_DEVICES,
     async runScene(context) {
       const page = await openHome(context);
       await clickTab(page, 'Search');
@@ -73,7 +77,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'searchStates',
+    name: 'search-states',
     async runScene(context) {
       const { captureState } = context;
       const page = await openHome(context);
@@ -83,7 +87,7 @@ export const scenes: Scene[] = [
       await clickButton(page, /^Report or hide Greater/);
       await captureState(page, 'menu');
       await clickButton(page, /^Report auction/);
-      await page.getByRole('radio', { name: /^Spam/ }).click();
+      await clickRadio(page, /^Spam/);
       await captureState(page, 'report');
       await clickButton(page, 'Close');
 
@@ -95,15 +99,19 @@ export const scenes: Scene[] = [
       await page.getByRole('heading', { name: /^Nothing matches/ }).waitFor();
       await captureState(page, 'no-match');
 
-      // A route that is never continued leaves the request pending.
-      await page.route(FIRESTORE_URL_PATTERN, () => {});
+      await rejectRequests(page, /runAggregationQuery/);
+      await page.getByRole('searchbox').fill('futsal league');
+      await captureState(page, 'error', "Couldn't load auctions");
+
+      await stallRequests(page, /Firestore\/Listen|runAggregationQuery/);
       await page.getByRole('searchbox').fill('premier');
       await captureState(page, 'loading');
     },
   },
   {
-    name: 'searchStates',
+    name: 'search-hidden',
     async runScene({ openApp, captureState }) {
+      await seedListings();
       const user = await seedUser();
       const listings = await readCollection('listings');
       const hiddenHosts = Object.fromEntries(
@@ -112,8 +120,7 @@ export const scenes: Scene[] = [
       await mergeDocument(`users/${user.id}`, { hiddenHosts });
       const page = await openApp(user);
       await clickTab(page, 'Search');
-      await page.getByText('Nothing on right now').waitFor();
-      await captureState(page, 'empty');
+      await captureState(page, 'empty', 'Nothing on right now');
     },
   },
 ];

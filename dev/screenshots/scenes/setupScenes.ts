@@ -1,32 +1,21 @@
-import { range } from 'es-toolkit';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { APP_DEVICES } from '../../browser/devices';
+import { clickButton, clickTab, setNetworkAvailable } from '../../browser/pageActions';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
-import { getPlayerName } from '../../fixtures/sampleNames';
-import { buildPlayerPool } from '../../seed/sampleAuctions';
-import { seedAuction } from '../../seed/seedAuction';
-import { seedUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, clickTab, type Scene, type SceneContext } from '../scene';
-
-const ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper', 'Spinner'];
-const EXTREME_NAMES = ['Royal Challengers of the Northern Valley', 'मुंबई के महाराजा', 'صقور الصحراء'];
-
-function buildPerson(index: number) {
-  return { id: `guest-${index}`, displayName: getPlayerName(100 + index) };
-}
+import { buildPlayerPool, CRICKET_ROLES, LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
+import { enterAsHost } from '../enterAuction';
+import type { Scene, SceneContext } from '../scene';
+import { buildExtremeFixture, buildOwnedTeams } from '../sceneFixtures';
 
 const LEAGUE: AuctionFixture = {
   status: 'scheduled',
-  settings: { defaultBudget: 10_000, defaultMaxSquad: 11, increment: 50, timerSec: 30 },
-  teams: range(6).map(index => ({ owner: index < 5 ? buildPerson(index) : undefined })),
-  lots: buildPlayerPool({ roles: ROLES, lotCount: 90 }),
-  spectators: [buildPerson(6)],
+  settings: LEAGUE_SETTINGS,
+  teams: buildOwnedTeams(6),
+  lots: buildPlayerPool({ roles: CRICKET_ROLES, lotCount: 90 }),
+  spectators: [{ id: 'spectator-1', displayName: 'Elena Rossi' }],
 };
 
-async function openSetup(openApp: SceneContext['openApp'], fixture: AuctionFixture) {
-  const host = await seedUser({ plan: 'pro' });
-  await seedAuction({ host, status: 'draft', ...fixture });
-  const page = await openApp(host);
-  await clickButton(page, /Office Premier League/);
+async function openSetup(context: SceneContext, fixture: AuctionFixture) {
+  const { page } = await enterAsHost(context, { status: 'draft', ...fixture }, 'pro');
   await page.getByRole('button', { name: 'Auction options' }).waitFor();
   return page;
 }
@@ -34,9 +23,10 @@ async function openSetup(openApp: SceneContext['openApp'], fixture: AuctionFixtu
 export const scenes: Scene[] = [
   {
     name: 'setup-tabs',
-    devices: ALL_DEVICES,
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, LEAGUE);
+    devices: APP_DEVICES,
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, LEAGUE);
       await captureState(page, 'teams');
       await clickTab(page, 'Share');
       await page.getByRole('button', { name: 'Copy code' }).waitFor();
@@ -45,6 +35,8 @@ export const scenes: Scene[] = [
       await captureState(page, 'lots');
       await clickButton(page, /^Sam Okafor,/);
       await captureState(page, 'lot-details');
+      if (context.device !== 'phone') return;
+
       await clickButton(page, 'Close');
       await clickButton(page, 'Captains');
       await captureState(page, 'captains');
@@ -52,8 +44,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'setup-sheets',
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, LEAGUE);
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, LEAGUE);
       await clickButton(page, /Harbour Hawks/);
       await captureState(page, 'team-details');
       await clickButton(page, /^Edit team/);
@@ -84,8 +77,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'setup-empty',
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, { teams: [], lots: [] });
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, { teams: [], lots: [] });
       await captureState(page, 'teams');
       await clickButton(page, 'Add teams');
       await page.getByLabel('Team names').click();
@@ -102,12 +96,9 @@ export const scenes: Scene[] = [
   {
     name: 'setup-extremes',
     devices: ['smallPhone'],
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, {
-        settings: { defaultBudget: 1_105_000_000 },
-        teams: [...EXTREME_NAMES.map(name => ({ name })), ...range(17).map(() => ({}))],
-        lots: EXTREME_NAMES.map(label => ({ label, basePrice: 1_105_000_000 })),
-      });
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, buildExtremeFixture());
       await captureState(page, 'teams');
       await clickButton(page, /Royal Challengers/);
       await captureState(page, 'team-details');
@@ -121,17 +112,14 @@ export const scenes: Scene[] = [
   {
     name: 'setup-running',
     devices: ['phone', 'tabletLandscape'],
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      await seedAuction({
+    async runScene(context) {
+      const { captureState } = context;
+      const { page } = await enterAsHost(context, {
         ...LEAGUE,
-        host,
         status: 'paused',
-        lots: buildPlayerPool({ roles: ROLES, lotCount: 30, closedCount: 5, teamCount: 3 }),
+        lots: buildPlayerPool({ roles: CRICKET_ROLES, lotCount: 30, closedCount: 5, teamCount: 3 }),
         openLotId: 'lot-6',
       });
-      const page = await openApp(host);
-      await clickButton(page, /Office Premier League/);
       await clickButton(page, 'Auction menu');
       await clickButton(page, 'People');
       await captureState(page, 'participants');
@@ -147,15 +135,17 @@ export const scenes: Scene[] = [
   },
   {
     name: 'setup-team-auction',
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, { settings: { format: 'team' }, teams: [], lots: [] });
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, { settings: { format: 'team' }, teams: [], lots: [] });
       await captureState(page, 'bidders');
     },
   },
   {
     name: 'setup-number-draft',
-    async runScene({ openApp, captureState }) {
-      const page = await openSetup(openApp, { settings: { format: 'number' }, lots: [] });
+    async runScene(context) {
+      const { captureState } = context;
+      const page = await openSetup(context, { settings: { format: 'number' }, lots: [] });
       await clickTab(page, /Lots/);
       await clickButton(page, 'Add numbers');
       await page.getByLabel('How many numbers').click();

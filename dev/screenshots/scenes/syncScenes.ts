@@ -5,12 +5,14 @@ import { applyOpBatch } from '../../../domain/ops/applyOpBatch';
 import type { OpRequest } from '../../../domain/schemas/op';
 import { enqueueOp } from '../../../src/store/actions/enqueueOps';
 import { auctionsApi } from '../../../src/store/api/auctionsApi';
-import { setNetworkAvailable } from '../../browser/openPreview';
+import { clickButton, setNetworkAvailable } from '../../browser/pageActions';
 import { buildAuctionState } from '../../fixtures/auctionFixtures';
-import { HeadlessClient } from '../../headless/HeadlessClient';
-import { seedAuction, seedAuctionState } from '../../seed/seedAuction';
-import { seedUser, type SeededUser } from '../../seed/seedUser';
-import { ALL_DEVICES, clickButton, type Scene } from '../scene';
+import { seedAuctionState } from '../../seed/seedAuction';
+import type { SeededUser } from '../../seed/seedUser';
+import { enterAsHost, seedHost } from '../enterAuction';
+import { runWithClient } from '../runWithClient';
+import type { Scene } from '../scene';
+import { EXTREME_TEAM_NAMES, LARGE_AMOUNT } from '../sceneFixtures';
 
 const LOT_LABELS = ['Arjun Mehta', 'محمد صلاح', 'विराट कोहली'];
 
@@ -27,7 +29,7 @@ function seedConflicts(host: SeededUser) {
     host,
     now,
     settings: { defaultBudget: 10_000 },
-    teams: [{}, {}, { name: 'Thiruvananthapuram Backwater Challengers' }],
+    teams: [{}, {}, { name: EXTREME_TEAM_NAMES[0] }],
     lots: LOT_LABELS.map(label => ({ label, basePrice: 500 })),
     openLotId: 'lot-1',
     bids: [{ teamId: 'team-2', amount: 1300 }],
@@ -35,7 +37,7 @@ function seedConflicts(host: SeededUser) {
   const requests: OpRequest[] = [
     buildOfflineSaleOp('lot-1', 'team-1', 1250),
     { type: 'openLot', lotId: 'lot-2', round: 1, previousLotId: 'lot-1', deviceId: null },
-    buildOfflineSaleOp('lot-2', 'team-3', 1_105_000_000),
+    buildOfflineSaleOp('lot-2', 'team-3', LARGE_AMOUNT),
     { type: 'openLot', lotId: 'lot-3', round: 1, previousLotId: 'lot-2', deviceId: null },
     { type: 'removeTeam', teamId: 'team-2' },
   ];
@@ -53,26 +55,26 @@ async function pauseOpRequests(page: Page): Promise<() => void> {
   return mutex.acquire();
 }
 
-async function deleteOnOtherDevice(host: SeededUser, auctionId: string): Promise<void> {
-  const tablet = await HeadlessClient.connectAccount(host);
-  await tablet.openAuction(auctionId);
-  tablet.runHostAction(enqueueOp(auctionId, { type: 'cancel' }));
-  await tablet.waitUntilSynced(auctionId);
-  await tablet.store.dispatch(auctionsApi.endpoints.deleteAuction.initiate({ auctionId })).unwrap();
-  await tablet.closeClient();
+function deleteOnOtherDevice(host: SeededUser, auctionId: string): Promise<void> {
+  return runWithClient(host, auctionId, async client => {
+    client.runHostAction(enqueueOp(auctionId, { type: 'cancel' }));
+    await client.waitUntilSynced(auctionId);
+    await client.store
+      .dispatch(auctionsApi.endpoints.deleteAuction.initiate({ auctionId }))
+      .unwrap();
+  });
 }
 
 export const scenes: Scene[] = [
   {
     name: 'sync-conflicts',
-    devices: ALL_DEVICES,
+    devices: ['smallPhone', 'phone', 'tabletLandscape'],
     async runScene({ openApp, captureState, device }) {
-      const host = await seedUser({ plan: 'pro' });
+      const host = await seedHost();
       await seedConflicts(host);
       const page = await openApp(host);
       await clickButton(page, /Office Premier League/);
-      await page.getByText(/didn't go through/).waitFor();
-      await captureState(page, 'banner');
+      await captureState(page, 'banner', /didn't go through/);
       await clickButton(page, /didn't go through/);
       await captureState(page, 'list');
       if (device !== 'phone') return;
@@ -82,11 +84,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'sync-offline',
-    async runScene({ openApp, captureState }) {
-      const host = await seedUser({ plan: 'pro' });
-      const { auctionId } = await seedAuction({ host, openLotId: 'lot-1' });
-      const page = await openApp(host);
-      await clickButton(page, /Office Premier League/);
+    async runScene(context) {
+      const { captureState } = context;
+      const { page, host, auctionId } = await enterAsHost(context, { openLotId: 'lot-1' });
       await page.getByRole('button', { name: 'Unsold' }).waitFor();
       await setNetworkAvailable(page, false);
       await clickButton(page, 'Bid 100 for Harbour Hawks');
@@ -95,14 +95,12 @@ export const scenes: Scene[] = [
 
       const resumeRequests = await pauseOpRequests(page);
       await setNetworkAvailable(page, true);
-      await page.getByText(/Syncing/).waitFor();
-      await captureState(page, 'syncing');
+      await captureState(page, 'syncing', /Syncing/);
 
       await deleteOnOtherDevice(host, auctionId);
       resumeRequests();
       await clickButton(page, 'Back to My Auctions');
-      await page.getByText(/didn't go through/).waitFor();
-      await captureState(page, 'home');
+      await captureState(page, 'home', /didn't go through/);
       await clickButton(page, /didn't go through/);
       await captureState(page, 'deleted');
     },
