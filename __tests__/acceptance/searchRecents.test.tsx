@@ -26,13 +26,19 @@ function expectRecentSearches(expectedSearches) {
   });
 }
 
-test('removing one of three recent searches leaves two, and Clear all leaves none', async () => {
+test('removing one of three recent searches leaves two', async () => {
   await submitThreeSearches();
 
   await pressButton('Remove premier');
+
   await expectRecentSearches(['padel', 'basketball']);
+});
+
+test('Clear all removes every recent search', async () => {
+  await submitThreeSearches();
 
   await pressButton('Clear all');
+
   await expectRecentSearches([]);
 });
 

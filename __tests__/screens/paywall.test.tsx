@@ -50,7 +50,7 @@ test.each([
   expect(await readDocument(`users/${user.id}`)).toMatchObject({ plan: 'none' });
 });
 
-test('an unanswered purchase offers Retry after 30 seconds', async () => {
+test('a purchase with no response offers Retry after 30 seconds', async () => {
   const { billing } = await openPaywallFromHome();
   await screen.findByRole('radio', { name: /^Basic/ });
   billing.delayResponses();

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RecordingPushService } from '../../dev/fakes/RecordingPushService';
-import { readDocument } from '../../dev/seed/adminDatabase';
+import { mergeDocument, readDocument } from '../../dev/seed/adminDatabase';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
 import {
@@ -55,6 +55,16 @@ describe('Profile', () => {
     );
   });
 
+  test('unhides a hidden host', async () => {
+    const user = await openProfile();
+    await mergeDocument(`users/${user.id}`, { hiddenHosts: { 'host-1': 'Marcus Reid' } });
+    await pressButton(/^Hidden hosts/);
+
+    await pressButton('Unhide Marcus Reid');
+
+    expect(await screen.findByRole('heading', { name: 'Nobody is hidden' })).toBeOnTheScreen();
+  });
+
   test('leads to the system settings when notifications are denied', async () => {
     const push = createDeniedPushService();
     await openProfile({ push });
@@ -103,14 +113,23 @@ describe('Profile', () => {
   });
 });
 
-test('Help shows an answer once its question is pressed', async () => {
-  await openProfile();
-  await pressButton('Help');
-  expect(screen.queryByText(/alerts need the app to be running/)).toBeNull();
+describe('Help', () => {
+  beforeEach(async () => {
+    await openProfile();
+    await pressButton('Help');
+  });
 
-  await pressButton('Why did I miss an alert?');
+  test('shows an answer once its question is pressed', async () => {
+    await pressButton('Why did I miss an alert?');
 
-  expect(screen.getByText(/alerts need the app to be running/)).toBeOnTheScreen();
+    expect(screen.getByText(/alerts need the app to be running/)).toBeOnTheScreen();
+  });
+
+  test('lists only the questions that match the search', async () => {
+    await fillField('Search Help', 'projector');
+
+    expect(screen.getByRole('button', { name: /\?$/ })).toHaveTextContent(/TV or projector/);
+  });
 });
 
 describe('a notification', () => {

@@ -31,7 +31,7 @@ function getLotOccurrenceKey(lot: Lot): string {
   return `${lot.id}/${lot.round}`;
 }
 
-/** Stands in for the reminder at the start time, which an early or unscheduled start never reaches. */
+/** Replaces the reminder at the start time, which an early or unscheduled start never reaches. */
 function findEarlyStartAlert({ auction, participant }: Membership): AlertContent | null {
   const { name, startedAt, scheduledAt } = auction;
   if (startedAt === null || startedAt >= (scheduledAt ?? Infinity)) return null;

@@ -8,7 +8,7 @@ function getNotifyingAuctionIds(memberships: Membership[]): string[] {
     .map(({ auction }) => auction.id);
 }
 
-/** The permission is requested when its purpose is plain: after joining or scheduling an auction. */
+/** True if `current` adds a joined or scheduled auction, which triggers the permission request. */
 export function hasJoinedOrScheduled(previous: Membership[], current: Membership[]): boolean {
   const previousIds = new Set(getNotifyingAuctionIds(previous));
   return getNotifyingAuctionIds(current).some(auctionId => !previousIds.has(auctionId));

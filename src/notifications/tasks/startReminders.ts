@@ -58,7 +58,7 @@ async function updateReminders(context: SyncContext): Promise<number> {
   return Math.min(plan.nextPlanAt - dispatch(getServerNow()), millisecondsInDay);
 }
 
-/** Keeps the reminders that the operating system holds in step with the user's auctions. */
+/** Synchronizes the operating system's scheduled reminders with the user's auctions. */
 export const scheduleStartReminders: SyncTask = async context => {
   const { getState, services, waitForPromise, waitUntil } = context;
   await waitUntil(

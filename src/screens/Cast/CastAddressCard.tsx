@@ -36,7 +36,7 @@ export function CastAddressCard({ url }: { url: string }) {
         />
       </View>
       <AppText variant="caption" tone="textSubtle" className="text-center">
-        Open this link in any browser. No sign-in needed.
+        Opens in any browser. No sign-in needed.
       </AppText>
       <Pressable
         role="button"

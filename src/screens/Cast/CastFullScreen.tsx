@@ -19,7 +19,10 @@ export function CastFullScreen({ navigation, route }: RootScreenProps<'CastFullS
       <CastPage url={route.params.url} />
       <View
         className="absolute"
-        style={{ top: Math.max(insets.top, BUTTON_MARGIN), left: BUTTON_MARGIN * 2 }}
+        style={{
+          top: Math.max(insets.top, BUTTON_MARGIN),
+          left: Math.max(insets.left, BUTTON_MARGIN),
+        }}
       >
         <IconButton icon={Minimize} label="Exit full screen" onPress={navigation.goBack} />
       </View>

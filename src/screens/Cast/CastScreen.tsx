@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import { hasCastEnded } from '../../../domain/castView';
 import type { Auction } from '../../../domain/schemas/auction';
 import { AuctionLoader } from '../../components/Auction/AuctionLoader';
+import { ActionButton } from '../../components/Button/ActionButton';
 import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
 import { LoadFailure, StateMessage } from '../../components/Feedback/StateMessage';
 import { Screen, ScreenBody } from '../../components/Layout/Screen';
@@ -16,6 +18,7 @@ const TITLE = 'Big screen';
 const SKELETON_HEIGHTS = [240, 290, 110];
 
 function CastEnded({ auction }: { auction: Auction }) {
+  const navigation = useNavigation();
   return (
     <ScreenBody>
       <StateMessage
@@ -26,7 +29,9 @@ function CastEnded({ auction }: { auction: Auction }) {
             ? 'Its link stopped working when the auction was cancelled.'
             : 'Its link works for 24 hours after an auction. The results are still in the report.'
         }
-      />
+      >
+        <ActionButton label="Back to the auction" variant="secondary" onPress={navigation.goBack} />
+      </StateMessage>
     </ScreenBody>
   );
 }

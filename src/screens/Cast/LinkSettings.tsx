@@ -18,11 +18,13 @@ export function LinkSettings({ auctionId, isOnline }: { auctionId: string; isOnl
   async function replaceUrl() {
     const { error } = await sendReplacement({ auctionId });
     setIsConfirming(false);
-    if (!error)
+    if (!error) {
       enqueueToast('success', 'Link replaced', { detail: 'The old link no longer works.' });
-    else if (getFailureReason(error) === 'cast plan required')
+    } else if (getFailureReason(error) === 'cast plan required') {
       openPaywall({ reason: 'cast' }, replaceUrl);
-    else enqueueFailureToast(error);
+    } else {
+      enqueueFailureToast(error);
+    }
   }
 
   return (

@@ -55,7 +55,7 @@ export const HELP_SECTIONS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'What does Skip do?',
         answer:
-          'In a number draft, it takes your team out of the bidding for that number, for good. When every other team has skipped, the number closes early. The leading team cannot skip.',
+          'In a number draft, it takes your team out of the bidding for that number, and cannot be undone. When every other team that could bid has skipped, the number closes early. The leading team cannot skip.',
       },
     ],
   },
@@ -74,12 +74,12 @@ export const HELP_SECTIONS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'Can captains join their teams before bidding?',
         answer:
-          "Yes. Assign any player to a team before you start, at any price from 0. It counts against that team's budget and squad.",
+          'Yes. Before you start, choose Captains above the player list in Setup, then tap one for each team. A captain takes a squad place, and is free unless you set a price.',
       },
       {
         question: 'Does a scheduled auction start by itself?',
         answer:
-          'No. Everyone is reminded, and you tap Start when the room is ready. You need two teams, one player, a plan that covers your teams, and a connection.',
+          'No. Everyone is reminded, and you tap Start auction when the room is ready. You need two teams, one player, a plan that covers your teams, and a connection.',
       },
       {
         question: 'What if an owner has no phone?',
@@ -87,9 +87,14 @@ export const HELP_SECTIONS: { title: string; entries: HelpEntry[] }[] = [
           'They can bid aloud while you enter the bids for their team. The same budget rules apply, and the history shows that the host entered them.',
       },
       {
+        question: 'Can I bid in my own auction?',
+        answer:
+          'Yes. In Setup, tap a team that has no owner and choose Take it myself. Everyone can check what you did as host under Activity, in the menu.',
+      },
+      {
         question: 'How do I fix a wrong sale?',
         answer:
-          'In the report, open the menu and choose Correct a sale. Change the team or the price, or return the player to the pool with a refund. Later sales stand. This also works after the auction has finished.',
+          'In the report, open the menu and choose Correct a sale. Change the team or the price, or return the player to the pool with a refund. Later sales stand. After the auction has finished, a refunded player is marked unsold instead.',
       },
       {
         question: 'What happens to unsold players?',
@@ -134,7 +139,7 @@ export const HELP_SECTIONS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'Which notifications will I get?',
         answer:
-          'A reminder 15 minutes before a scheduled start and at the start time, a key bid when the top bid reaches twice the base price, and final moments when 10 seconds remain. None is sent for your own bid or while you are looking at that auction. Choose which you want in Profile.',
+          'Start reminders come 15 minutes before a scheduled start and at the start time, or when the host starts early. A key bid is a top bid of twice the base price or more. Final moments are the last 10 seconds. None is sent for your own bid or while you are in that auction room. Choose which you want in Profile.',
       },
       {
         question: 'Why did I miss an alert?',

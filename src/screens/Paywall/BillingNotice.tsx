@@ -33,7 +33,7 @@ const NOTICES: Record<BillingStatus, ComponentProps<typeof Banner>> = {
     title: 'Waiting for approval.',
     message: 'Your plan starts once the payment clears.',
   },
-  unanswered: {
+  timedOut: {
     icon: Hourglass,
     tone: 'highlight',
     title: "The store hasn't answered.",

@@ -16,7 +16,7 @@ import { selectProfile } from '../../store/selectors/sessionSelectors';
 import { describeShortfall, getPurchaseLabel, getRenewalTerms } from './paywallCopy';
 import type { BillingFlow, BillingStatus } from './useBillingFlow';
 
-const RETRYABLE_STATUSES: BillingStatus[] = ['failed', 'unanswered', 'unconfirmed'];
+const RETRYABLE_STATUSES: BillingStatus[] = ['failed', 'timedOut', 'unconfirmed'];
 
 const STORE_NAMES = { appStore: 'App Store', googlePlay: 'Google Play' };
 

@@ -46,13 +46,15 @@ export function getSuggestedTier(plan: Plan, trigger: PaywallTrigger): Tier {
   return upgrades.find(tier => !describeShortfall(tier, trigger)) ?? 'premium';
 }
 
+export function describeTeamLimit(tier: Tier): string {
+  const { teamLimit } = PLAN_FEATURES[tier];
+  return Number.isFinite(teamLimit) ? `Up to ${teamLimit} teams` : 'Unlimited teams';
+}
+
 export function listTierFeatures(tier: Tier): { label: string; isIncluded: boolean }[] {
-  const { teamLimit, canCast } = PLAN_FEATURES[tier];
+  const { canCast } = PLAN_FEATURES[tier];
   return [
-    {
-      label: Number.isFinite(teamLimit) ? `Up to ${teamLimit} teams` : 'Unlimited teams',
-      isIncluded: true,
-    },
+    { label: describeTeamLimit(tier), isIncluded: true },
     { label: canCast ? 'Live view on a big screen' : 'No big-screen view', isIncluded: canCast },
   ];
 }

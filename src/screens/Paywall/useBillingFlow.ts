@@ -8,10 +8,10 @@ import {
 } from '../../store/api/billingApi';
 import { getFailureReason } from '../../store/api/requests';
 
-/** The request goes on after this, because the user may still be in the store's dialog. */
-const ANSWER_TIMEOUT_MS = 30_000;
+/** The request is not aborted at this timeout, because the user may still be in the store's dialog. */
+const RESPONSE_TIMEOUT_MS = 30_000;
 
-export type BillingStatus = BillingOutcome | 'unanswered';
+export type BillingStatus = BillingOutcome | 'timedOut';
 
 export interface BillingFlow {
   /** The action that waits for the store, the server or the new plan in the profile. */
@@ -28,16 +28,16 @@ export interface BillingFlow {
 export function useBillingFlow(): BillingFlow {
   const [sendPurchase, purchase] = usePurchaseTierMutation();
   const [sendRestore, restore] = useRestorePurchasesMutation();
-  const [unansweredRequestId, setUnansweredRequestId] = useState<string>();
+  const [timedOutRequestId, setTimedOutRequestId] = useState<string>();
 
   const action = restore.isUninitialized ? 'purchase' : 'restore';
   const { requestId, isLoading, data: outcome, error } = action === 'purchase' ? purchase : restore;
   const isWaiting = isLoading || outcome === 'activated';
-  const isUnanswered = isWaiting && requestId === unansweredRequestId;
+  const hasTimedOut = isWaiting && requestId === timedOutRequestId;
 
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(() => setUnansweredRequestId(requestId), ANSWER_TIMEOUT_MS);
+    const timer = setTimeout(() => setTimedOutRequestId(requestId), RESPONSE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isWaiting, requestId]);
 
@@ -52,8 +52,8 @@ export function useBillingFlow(): BillingFlow {
   }
 
   return {
-    pendingAction: isWaiting && !isUnanswered ? action : null,
-    status: isUnanswered ? 'unanswered' : outcome,
+    pendingAction: isWaiting && !hasTimedOut ? action : null,
+    status: hasTimedOut ? 'timedOut' : outcome,
     failureReason: error && getFailureReason(error),
     purchaseTier,
     restorePurchases,

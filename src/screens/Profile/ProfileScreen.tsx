@@ -10,12 +10,12 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors/connectionSelectors';
 import { selectProfile } from '../../store/selectors/sessionSelectors';
+import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { IdentityCard } from './IdentityCard';
 import { NotificationSection } from './NotificationSection';
 import { PlanCard } from './PlanCard';
 import { PreferenceSection } from './PreferenceSection';
-import { SupportSection } from './SupportSection';
 
 function ProfileDetails() {
   const profile = useAppSelector(selectProfile);
@@ -49,7 +49,7 @@ export function ProfileScreen() {
           </View>
           <View className={columnClassName}>
             <PreferenceSection />
-            <SupportSection />
+            <AboutSection />
             <AccountSection />
           </View>
         </View>

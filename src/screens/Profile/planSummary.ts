@@ -1,12 +1,12 @@
 import { getActivePlan, PLAN_FEATURES } from '../../../domain/plans';
 import type { Plan, User } from '../../../domain/schemas/user';
 import { formatDay } from '../../components/Text/dateFormat';
+import { describeTeamLimit } from '../Paywall/paywallCopy';
 
 export function describePlanFeatures(plan: Plan): string {
   if (plan === 'none') return 'Join, bid and watch without limit';
-  const { teamLimit, canCast } = PLAN_FEATURES[plan];
-  const teams = teamLimit === Infinity ? 'Unlimited teams' : `Up to ${teamLimit} teams`;
-  return canCast ? `${teams} · Big-screen view` : teams;
+  const teamLimitText = describeTeamLimit(plan);
+  return PLAN_FEATURES[plan].canCast ? `${teamLimitText} · Big-screen view` : teamLimitText;
 }
 
 /** The store decides whether a plan renews, so this names only the end of the paid period. */

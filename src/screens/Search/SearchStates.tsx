@@ -24,7 +24,7 @@ export function ListingSkeleton({ cardCount }: { cardCount: number }) {
   );
 }
 
-/** What stands in for the results while there are none. */
+/** The loading, failed or empty state of a search without results. */
 export function EmptyResults({ search }: { search: ListingSearch }) {
   const navigation = useNavigation();
   const { queryText, failureReason, isLoading, refreshListings } = search;

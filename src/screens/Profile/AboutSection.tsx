@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/Layout/Card';
 import { LabeledSection } from '../../components/Layout/LabeledSection';
 import { ListRow } from '../../components/Layout/ListRow';
 
-export function SupportSection() {
+export function AboutSection() {
   const navigation = useNavigation();
   return (
     <LabeledSection title="About">
