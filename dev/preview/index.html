@@ -33,6 +33,10 @@
       html .font-display {
         font-family: 'BarlowCondensed-Bold', sans-serif;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

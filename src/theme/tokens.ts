@@ -1,6 +1,6 @@
-import { colors } from '../../domain/palette';
+import { colors, type ColorToken } from '../../domain/palette';
 
-export { colors, getTeamColor, TEAM_COLORS, type ColorToken } from '../../domain/palette';
+export { colors, getTeamColor, TEAM_COLORS } from '../../domain/palette';
 
 /** The font's PostScript name on iOS, and its file name on Android. */
 export const DISPLAY_FONT_FAMILY = 'BarlowCondensed-Bold';
@@ -15,6 +15,9 @@ export const googleBrandColors = {
 
 export const radii = { input: 14, card: 20 } as const;
 
+/** The opacity of the violet glow at its centre, at the top of a page and in a SpotlightCard. */
+export const glowOpacities = { page: 0.38, spotlight: 0.42 } as const;
+
 export const layout = {
   gutter: 20,
   /** The widest that a form, a sheet or a single column of text gets. */
@@ -28,6 +31,11 @@ export const layout = {
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return color + alpha.toString(16).padStart(2, '0');
+}
+
+/** The translucent background behind text or an icon of the colour `token`. */
+export function getTintColor(token: ColorToken): string {
+  return applyOpacity(colors[token], 0.12);
 }
 
 /** The halo of a screen's main action. */

@@ -2,14 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactNode } from 'react';
 import type { Auction } from '../../../domain/schemas/auction';
-import { useRetry } from '../../hooks/useRetry';
 import { useWatchAuctionQuery } from '../../store/api/roomApi';
-import { useAppSelector, useAuctionSelector } from '../../store/hooks';
+import { useAuctionSelector } from '../../store/hooks';
 import { selectAuction } from '../../store/selectors/auctionSelectors';
-import { selectIsOnline, selectSnapshotStatus } from '../../store/selectors/connectionSelectors';
+import { selectSnapshotStatus } from '../../store/selectors/connectionSelectors';
 import { ActionButton } from '../Button/ActionButton';
-import { LoadingSkeleton } from '../Feedback/LoadingSkeleton';
-import { LoadFailure, StateMessage } from '../Feedback/StateMessage';
+import { LoadingState } from '../Feedback/LoadingState';
+import { StateMessage } from '../Feedback/StateMessage';
 import { Screen, ScreenBody } from '../Layout/Screen';
 import { ScreenHeader } from '../Layout/ScreenHeader';
 
@@ -27,8 +26,6 @@ function UnloadedContent({
 }: Pick<AuctionLoaderProps, 'auctionId' | 'skeletonHeights'>) {
   const navigation = useNavigation();
   const status = useAuctionSelector(selectSnapshotStatus, auctionId);
-  const isOnline = useAppSelector(selectIsOnline);
-  const retryConnection = useRetry();
 
   if (status === 'denied') {
     return (
@@ -44,10 +41,13 @@ function UnloadedContent({
       </StateMessage>
     );
   }
-  if (status === 'failed' || !isOnline) {
-    return <LoadFailure subject="this auction" isOffline={!isOnline} onRetry={retryConnection} />;
-  }
-  return <LoadingSkeleton blockHeights={skeletonHeights} />;
+  return (
+    <LoadingState
+      subject="this auction"
+      hasFailed={status === 'failed'}
+      skeletonHeights={skeletonHeights}
+    />
+  );
 }
 
 /** Watches an auction and renders its screen, or the loading, offline, failed or removed state. */

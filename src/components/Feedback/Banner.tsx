@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
-import { applyOpacity, colors } from '../../theme/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors, getTintColor } from '../../theme/tokens';
 import type { IconComponent } from '../Button/ActionButton';
 import { AppText, type TextTone } from '../Text/AppText';
 
@@ -14,13 +15,14 @@ interface BannerProps {
 
 /** A condition that lasts, such as being offline. A passing event is a toast. */
 export function Banner({ icon: Icon, tone, title, message, onPress }: BannerProps) {
+  useAnnouncement(title);
   const content = (
     <View
       className="min-h-9 flex-row items-center gap-2.5 rounded-input px-3 py-2"
-      style={{ backgroundColor: applyOpacity(colors[tone], 0.15) }}
+      style={{ backgroundColor: getTintColor(tone) }}
     >
       <Icon size={16} color={colors[tone]} />
-      <AppText role="alert" aria-live="polite" variant="caption" tone={tone} className="flex-1">
+      <AppText role="alert" variant="caption" tone={tone} className="flex-1">
         <AppText variant="captionStrong" tone={tone}>
           {title}
         </AppText>

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors } from '../../theme/tokens';
@@ -47,7 +48,7 @@ function renderToast(
       <Pressable
         role="alert"
         onPress={onPress}
-        className="min-h-[52px] flex-row items-center gap-3 rounded-card border bg-surfaceRaised px-4 py-3"
+        className="min-h-[52px] flex-row items-center gap-3 rounded-card border bg-surfaceRaised px-4 py-3 active:opacity-70"
         style={{ borderColor: color }}
       >
         <Icon size={20} color={color} />
@@ -70,7 +71,16 @@ const TOAST_CONFIG: ToastConfig = {
   info: params => renderToast('info', params),
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 8}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ImageOwner } from '../../../domain/schemas/image';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector, useAuctionSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors/connectionSelectors';
 import { selectOptimisticState } from '../../store/selectors/optimisticState';
@@ -29,6 +30,8 @@ function ImageControls({ auctionId, target, noun, hasImage, artwork }: ImageCont
   const { isPending, chooseImage, removeImage } = useImageEditor(auctionId, target);
   const isOnline = useAppSelector(selectIsOnline);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const removalQuestion = isConfirmingRemoval ? `Remove this ${noun}?` : undefined;
+  useAnnouncement(removalQuestion);
 
   const removalButtons = (
     <>
@@ -77,12 +80,8 @@ function ImageControls({ auctionId, target, noun, hasImage, artwork }: ImageCont
     <View className="flex-row items-center gap-4">
       {artwork}
       <View className="flex-1 gap-2">
-        <AppText
-          aria-live="polite"
-          variant="label"
-          tone={isConfirmingRemoval ? 'danger' : 'textSubtle'}
-        >
-          {isConfirmingRemoval ? `Remove this ${noun}?` : noun}
+        <AppText variant="label" tone={isConfirmingRemoval ? 'danger' : 'textSubtle'}>
+          {removalQuestion ?? noun}
         </AppText>
         <View className="flex-row flex-wrap gap-2">
           {isConfirmingRemoval ? removalButtons : editButtons}

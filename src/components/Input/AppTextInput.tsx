@@ -1,8 +1,8 @@
-import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../../theme/tokens';
+import { useSheetInputFocus } from '../Sheet/useSheetInputFocus';
 import { MAX_TEXT_SCALE } from '../Text/AppText';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -11,17 +11,18 @@ export interface AppTextInputProps extends TextInputProps {
 
 /** A themed input without a frame. Inside a sheet, it makes the sheet rise above the keyboard. */
 export function AppTextInput({ className, onFocus, ...props }: AppTextInputProps) {
-  const sheet = useBottomSheetInternal(true);
+  const liftSheet = useSheetInputFocus();
   return (
     <TextInput
       className={clsx('min-w-0 text-[16px] text-text', className)}
       placeholderTextColor={colors.textPlaceholder}
-      selectionColor={colors.actionText}
+      // Android paints `selectionColor` opaquely behind the selected text.
+      selectionColor={colors.action}
+      cursorColor={colors.actionText}
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       onFocus={event => {
-        const keyboardState = sheet?.animatedKeyboardState;
-        keyboardState?.set({ ...keyboardState.get(), target: event.nativeEvent.target });
+        liftSheet(event);
         onFocus?.(event);
       }}
       {...props}

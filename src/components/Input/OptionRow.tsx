@@ -37,12 +37,16 @@ export function OptionRow({
       className={clsx(
         'min-h-[62px] flex-row items-center gap-3 rounded-card border px-4 py-2 active:opacity-70',
         isSelected ? 'border-action bg-action/15' : 'border-border bg-surface',
-        isDisabled && 'opacity-60',
       )}
     >
-      {leading}
+      {leading && <View className={clsx(isDisabled && 'opacity-50')}>{leading}</View>}
       <View className="flex-1">
-        <AppText variant="bodyStrong" numberOfLines={2} className="text-left">
+        <AppText
+          variant="bodyStrong"
+          tone={isDisabled ? 'textSubtle' : 'text'}
+          numberOfLines={2}
+          className="text-left"
+        >
           {title}
         </AppText>
         <AppText variant="caption" tone="textSubtle">

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { colors } from '../../theme/tokens';
 import type { IconComponent } from '../Button/ActionButton';
 import { ListRow } from '../Layout/ListRow';
@@ -11,21 +11,24 @@ interface SwitchRowProps {
   onChange(value: boolean): void;
 }
 
+/** The whole row toggles, because a native switch is lower than 44 points. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          hitSlop={10}
-          thumbColor={colors.text}
-          trackColor={{ false: colors.border, true: colors.action }}
-          ios_backgroundColor={colors.border}
-        />
-      }
-    />
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Switch
+            // Switch does not map `aria-label`.
+            accessibilityLabel={rowProps.title}
+            value={value}
+            onValueChange={onChange}
+            thumbColor={colors.text}
+            trackColor={{ false: colors.border, true: colors.action }}
+            ios_backgroundColor={colors.border}
+          />
+        }
+      />
+    </Pressable>
   );
 }

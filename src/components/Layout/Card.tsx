@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { glowOpacities } from '../../theme/tokens';
 import { RadialGlow } from '../Artwork/Gradients';
 
 /** Has no padding of its own. */
@@ -20,7 +21,7 @@ export function SpotlightCard({ className, children, ...props }: ViewProps) {
       )}
       {...props}
     >
-      <RadialGlow centerX={15} centerY={0} radius={95} opacity={0.42} />
+      <RadialGlow centerX={15} centerY={0} radius={95} opacity={glowOpacities.spotlight} />
       {children}
     </View>
   );

@@ -30,16 +30,22 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
 }: ListRowProps) {
+  // The subtitle of a disabled row gives the reason, so it keeps its contrast.
+  const dimmingClass = clsx(isDisabled && 'opacity-50');
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-3 py-2">
-      {Icon && <Icon size={20} color={isDestructive ? colors.danger : colors.actionText} />}
-      {leading}
+      {Icon && (
+        <View className={dimmingClass}>
+          <Icon size={20} color={isDestructive ? colors.danger : colors.actionText} />
+        </View>
+      )}
+      {leading && <View className={dimmingClass}>{leading}</View>}
       <View className="flex-1">
         <AppText
           variant={leading ? 'bodyStrong' : 'body'}
           tone={isDestructive ? 'danger' : 'text'}
           numberOfLines={2}
-          className="text-left"
+          className={clsx('text-left', dimmingClass)}
         >
           {title}
         </AppText>
@@ -58,7 +64,7 @@ export function ListRow({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('active:opacity-70', isDisabled && 'opacity-60')}
+      className="active:opacity-70"
     >
       {content}
     </Pressable>

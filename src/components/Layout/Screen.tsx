@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { glowOpacities } from '../../theme/tokens';
 import { RadialGlow } from '../Artwork/Gradients';
 
 interface ScreenProps {
@@ -17,7 +18,7 @@ interface ScreenProps {
 function TopGlow() {
   return (
     <View className="absolute inset-x-0 top-0 h-[340px]">
-      <RadialGlow centerY={0} radius={85} opacity={0.38} />
+      <RadialGlow centerY={0} radius={85} opacity={glowOpacities.page} />
     </View>
   );
 }

@@ -3,22 +3,19 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useEffect, useId, useState, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../theme/tokens';
+import { useSheetRegistration } from './SheetHost';
 import { DiscardPrompt, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
+import { useHardwareBack } from './useHardwareBack';
 
 const FADE_DURATION_MS = 160;
 const TOP_MARGIN = 24;
 const FULL_HEIGHT = ['100%'];
+/** Only a vertical drag moves the sheet, which leaves a horizontal one to its content. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 interface SheetProps {
   title: string;
@@ -29,17 +26,6 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** For content that scrolls by itself, such as a SheetList. Otherwise the sheet fits and scrolls. */
   isFullHeight?: boolean;
-}
-
-function useHardwareBack(onBack: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
 }
 
 function SheetOverlay({
@@ -53,8 +39,14 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [isDiscardPromptShown, setIsDiscardPromptShown] = useState(false);
-  const requestClose = hasUnsavedChanges ? () => setIsDiscardPromptShown(true) : onClose;
+  useSheetRegistration();
   useHardwareBack(requestClose);
+
+  function requestClose() {
+    if (!hasUnsavedChanges) return onClose();
+    Keyboard.dismiss();
+    setIsDiscardPromptShown(true);
+  }
 
   const content = (
     <View
@@ -72,19 +64,24 @@ function SheetOverlay({
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      // React Native maps `aria-modal` on Pressable only.
+      accessibilityViewIsModal
+      onAccessibilityEscape={requestClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable aria-hidden onPress={() => requestClose()} className="flex-1 bg-background/70" />
+      <Pressable aria-hidden onPress={requestClose} className="flex-1 bg-background/70" />
       <BottomSheet
+        // BottomSheet locates the keyboard with the screen height that it read when it mounted.
+        key={width}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!isFullHeight}
         enablePanDownToClose={!hasUnsavedChanges}
+        activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         onClose={onClose}
         topInset={insets.top + TOP_MARGIN}
         keyboardBlurBehavior="restore"
@@ -113,6 +110,10 @@ export function Sheet(props: SheetProps) {
   const isFocused = useIsFocused();
   // The portal host sets no keys, so a sheet would inherit the state of the one that it replaces.
   const sheetId = useId();
+  // A keyboard left open would cover the sheet. This runs before the portal mounts its inputs.
+  useEffect(() => {
+    if (isFocused) Keyboard.dismiss();
+  }, [isFocused]);
   if (!isFocused) return null;
   return (
     <Portal>

@@ -1,10 +1,13 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActionButton } from '../Button/ActionButton';
 import { IconButton } from '../Button/IconButton';
 import { Card } from '../Layout/Card';
 import { AppText } from '../Text/AppText';
+
+const DISCARD_QUESTION = 'Discard what you entered?';
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return (
@@ -53,10 +56,11 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
 }
 
 export function DiscardPrompt({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }) {
+  useAnnouncement(DISCARD_QUESTION);
   return (
     <Card className="gap-3 p-4">
       <AppText role="alert" variant="bodyStrong">
-        Discard what you entered?
+        {DISCARD_QUESTION}
       </AppText>
       <View className="flex-row gap-2">
         <ActionButton

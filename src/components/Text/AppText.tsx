@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANT_CLASSES = {
   body: 'text-[15px] leading-[21px]',
@@ -53,7 +53,8 @@ export function AppText({
   return (
     <Text
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
-      style={[isDisplay && TABULAR_FIGURES, style]}
+      // NativeWind resolves the classes again whenever `style` changes identity, as an array would.
+      style={isDisplay ? StyleSheet.compose(TABULAR_FIGURES, style) : style}
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALE : MAX_TEXT_SCALE}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { applyOpacity, colors } from '../../theme/tokens';
+import { colors, getTintColor } from '../../theme/tokens';
 import { AppText, type TextTone } from './AppText';
 
 interface BadgeProps {
@@ -12,7 +12,7 @@ export function Badge({ label, tone, hasDot = false }: BadgeProps) {
   return (
     <View
       className="shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1"
-      style={{ backgroundColor: applyOpacity(colors[tone], 0.15) }}
+      style={{ backgroundColor: getTintColor(tone) }}
     >
       {hasDot && (
         <View className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor: colors[tone] }} />

@@ -5,8 +5,13 @@ export function formatDay(time: number, now: number): string {
   return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "7:00 pm". */
+export function formatTimeOfDay(time: number): string {
+  return format(time, 'h:mm aaa');
+}
+
 /** "Today, 7:00 pm", "Tomorrow, 7:00 pm" or "16 Jan, 7:00 pm". */
 export function formatStartTime(time: number, now: number): string {
   const day = ['Today', 'Tomorrow'][differenceInCalendarDays(time, now)] ?? formatDay(time, now);
-  return `${day}, ${format(time, 'h:mm aaa')}`;
+  return `${day}, ${formatTimeOfDay(time)}`;
 }

@@ -1,60 +1,14 @@
-import { format, isSameDay } from 'date-fns';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import Gavel from 'lucide-react-native/icons/gavel';
-import Hand from 'lucide-react-native/icons/hand';
-import ListMinus from 'lucide-react-native/icons/list-minus';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Settings2 from 'lucide-react-native/icons/settings-2';
-import Shield from 'lucide-react-native/icons/shield';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserMinus from 'lucide-react-native/icons/user-minus';
+import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
 import { describeActivity } from '../../../domain/activityWording';
 import type { Auction } from '../../../domain/schemas/auction';
-import type { OpType } from '../../../domain/schemas/op';
-import type { IconComponent } from '../../components/Button/ActionButton';
 import { CardRow } from '../../components/Layout/CardRow';
-import { AppText, type TextTone } from '../../components/Text/AppText';
-import { formatDay } from '../../components/Text/dateFormat';
+import { AppText } from '../../components/Text/AppText';
+import { formatDay, formatTimeOfDay } from '../../components/Text/dateFormat';
 import { SectionLabel } from '../../components/Text/SectionLabel';
-import { applyOpacity, colors } from '../../theme/tokens';
+import { colors, getTintColor } from '../../theme/tokens';
 import type { ActivityEntry } from './activityEntries';
-
-const OP_ICONS: Record<OpType, [IconComponent, TextTone]> = {
-  updateSettings: [Settings2, 'actionText'],
-  start: [Play, 'success'],
-  pause: [Pause, 'textSubtle'],
-  resume: [Play, 'textSubtle'],
-  finish: [Flag, 'success'],
-  cancel: [Ban, 'danger'],
-  addTeams: [Shield, 'actionText'],
-  updateTeam: [Shield, 'highlight'],
-  removeTeam: [Shield, 'danger'],
-  takeTeam: [Shield, 'actionText'],
-  releaseTeam: [UserMinus, 'highlight'],
-  removeParticipant: [UserMinus, 'danger'],
-  addLots: [ListPlus, 'actionText'],
-  updateLot: [Pencil, 'actionText'],
-  removeLots: [ListMinus, 'danger'],
-  reorderLots: [ArrowDownUp, 'actionText'],
-  reofferLots: [Repeat, 'actionText'],
-  openLot: [Megaphone, 'textSubtle'],
-  placeBidForTeam: [Hand, 'textSubtle'],
-  undoBid: [Undo2, 'highlight'],
-  closeLot: [Gavel, 'actionText'],
-  assignLot: [UserCheck, 'success'],
-  correctSale: [Pencil, 'highlight'],
-  returnLot: [Undo2, 'danger'],
-  dismissOpResults: [ListMinus, 'textSubtle'],
-};
+import { OP_ICONS } from './opIcons';
 
 interface ActivityRowProps {
   auction: Auction;
@@ -65,7 +19,7 @@ interface ActivityRowProps {
 export function ActivityRow({ auction, entry, now }: ActivityRowProps) {
   const { type, summary, issuedAt, isFirstOfDay, isLastOfDay } = entry;
   const { title, detail } = describeActivity(type, summary, auction);
-  const time = format(issuedAt, 'h:mm aaa');
+  const time = formatTimeOfDay(issuedAt);
   const [Icon, tone] = OP_ICONS[type];
   return (
     <View className="px-gutter">
@@ -78,7 +32,7 @@ export function ActivityRow({ auction, entry, now }: ActivityRowProps) {
         <View accessible className="flex-row items-center gap-3 py-3">
           <View
             className="h-9 w-9 items-center justify-center rounded-full"
-            style={{ backgroundColor: applyOpacity(colors[tone], 0.15) }}
+            style={{ backgroundColor: getTintColor(tone) }}
           >
             <Icon size={18} color={colors[tone]} />
           </View>

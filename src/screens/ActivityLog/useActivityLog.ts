@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useRetry } from '../../hooks/useRetry';
+import { useRetryWhenOnline } from '../../hooks/useRetryWhenOnline';
 import {
   useGetActivityInfiniteQuery,
   useWatchNewActivityQuery,
@@ -30,12 +31,7 @@ export function useActivityLog(filter: ActivityFilter) {
     else if (pagesQuery.hasNextPage) pagesQuery.fetchNextPage();
   }
 
-  const resumeLoading = useEffectEvent(() => {
-    if (pagesQuery.isError) loadNextPage();
-  });
-  useEffect(() => {
-    if (isOnline) resumeLoading();
-  }, [isOnline]);
+  useRetryWhenOnline(pagesQuery.isError, loadNextPage);
 
   return {
     opResults,

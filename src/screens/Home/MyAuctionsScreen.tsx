@@ -3,37 +3,35 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { ActionButton } from '../../components/Button/ActionButton';
-import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
-import { LoadFailure } from '../../components/Feedback/StateMessage';
+import { LoadingState } from '../../components/Feedback/LoadingState';
 import { Screen, ScreenBody } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/ScreenHeader';
 import { SectionGrid } from '../../components/Layout/SectionGrid';
 import { HomeSyncBanners } from '../../components/Sync/HomeSyncBanners';
 import { useActivePlan } from '../../hooks/useActivePlan';
 import { usePaywall } from '../../hooks/usePaywall';
-import { useRetry } from '../../hooks/useRetry';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsOnline } from '../../store/selectors/connectionSelectors';
 import { actionGlow, colors } from '../../theme/tokens';
 import { FirstAuctionPrompt } from './FirstAuctionPrompt';
 import { MembershipCard } from './MembershipCard';
 import { groupMemberships } from './membershipSections';
 
+const SKELETON_HEIGHTS = [180, 104, 104, 78];
+
 function MembershipList({ onCreate, onJoin }: { onCreate(): void; onJoin(): void }) {
   const { memberships, hasFailed } = useAppSelector(state => state.myAuctions);
-  const isOnline = useAppSelector(selectIsOnline);
-  const retryConnection = useRetry();
 
-  if (!memberships && (hasFailed || !isOnline)) {
-    return <LoadFailure subject="your auctions" isOffline={!isOnline} onRetry={retryConnection} />;
-  }
   if (!memberships?.length) {
     return (
       <ScreenBody>
         {memberships ? (
           <FirstAuctionPrompt onCreate={onCreate} onJoin={onJoin} />
         ) : (
-          <LoadingSkeleton blockHeights={[180, 104, 104, 78]} />
+          <LoadingState
+            subject="your auctions"
+            hasFailed={hasFailed}
+            skeletonHeights={SKELETON_HEIGHTS}
+          />
         )}
       </ScreenBody>
     );

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { OptionRow } from '../../components/Input/OptionRow';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { AppText } from '../../components/Text/AppText';
@@ -44,13 +44,7 @@ export function MappingPanel({ fields, children }: MappingPanelProps) {
     <View className="flex-row flex-wrap gap-3">
       {fields.map(field => (
         <View key={field.label} className={CELL_CLASS_NAME}>
-          <MappingButton
-            field={field}
-            onPress={() => {
-              Keyboard.dismiss();
-              setOpenLabel(field.label);
-            }}
-          />
+          <MappingButton field={field} onPress={() => setOpenLabel(field.label)} />
         </View>
       ))}
       <View className={CELL_CLASS_NAME}>{children}</View>

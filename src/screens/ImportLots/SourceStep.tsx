@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
-import { ActivityIndicator, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import type { Auction } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../domain/wording';
 import { VioletTile } from '../../components/Artwork/VioletTile';
@@ -72,10 +72,7 @@ export function SourceStep({ auction, source }: { auction: Auction; source: List
               label="Clear"
               variant="link"
               size="compact"
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsClearing(true);
-              }}
+              onPress={() => setIsClearing(true)}
             />
           )
         }

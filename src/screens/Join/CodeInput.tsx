@@ -41,7 +41,8 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         onChangeText={text => onChange(extractJoinCode(text))}
         keyboardType="number-pad"
         autoFocus={code === ''}
-        caretHidden
+        // Android draws the handles in a window of their own, which the opacity does not reach.
+        selectionHandleColor="transparent"
         // iOS sends no touches to a view whose opacity is below 0.01.
         className="absolute inset-0 opacity-[0.011]"
       />

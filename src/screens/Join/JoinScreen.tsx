@@ -20,7 +20,10 @@ export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>) {
 
   return (
     <Screen>
-      <ScreenHeader title="Join an auction" subtitle="Enter the 8-digit code from your host" />
+      <ScreenHeader
+        title="Join an auction"
+        subtitle={`Enter the ${JOIN_CODE_LENGTH}-digit code from your host`}
+      />
       <ScreenBody>
         <View className="items-center gap-5 pt-5">
           <CodeInput code={code} hasError={flow.failureReason !== undefined} onChange={setCode} />
@@ -32,7 +35,7 @@ export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>) {
       </ScreenBody>
       <ScreenFooter>
         <ActionButton
-          label={isComplete ? 'Find auction' : 'Enter all 8 digits'}
+          label={isComplete ? 'Find auction' : `Enter all ${JOIN_CODE_LENGTH} digits`}
           isDisabled={!isComplete}
           isPending={flow.isLookingUp}
           onPress={flow.lookUpCode}

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { hasEnded } from '../../../domain/auctionState';
 import type { JoinPreview } from '../../../domain/callables/joinContracts';
 import { JOIN_CODE_LENGTH } from '../../../domain/limits';
@@ -31,7 +30,6 @@ export function useJoinFlow(code: string, onJoined: (auctionId: string) => void)
   useEffect(() => handleCodeChange(), [code]);
 
   const handlePreview = useEffectEvent((result: JoinPreview) => {
-    Keyboard.dismiss();
     // A spectator who enters the code may have come for a team; other roles go straight in.
     const canTakeTeam = result.canCreatePlaceholderTeam || result.teams.some(team => !team.isTaken);
     const isChoosing =

@@ -8,18 +8,16 @@ import type { Auction } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../domain/wording';
 import { AuctionLoader } from '../../components/Auction/AuctionLoader';
 import { IconButton } from '../../components/Button/IconButton';
-import { LoadingSkeleton } from '../../components/Feedback/LoadingSkeleton';
-import { LoadFailure, StateMessage } from '../../components/Feedback/StateMessage';
+import { LoadingState } from '../../components/Feedback/LoadingState';
+import { StateMessage } from '../../components/Feedback/StateMessage';
 import { Screen, ScreenBody } from '../../components/Layout/Screen';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { SyncBanners } from '../../components/Sync/SyncBanners';
 import { formatDay } from '../../components/Text/dateFormat';
-import { useRetry } from '../../hooks/useRetry';
 import { useServerClock } from '../../hooks/useServerClock';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useAppSelector, useAuctionSelector } from '../../store/hooks';
+import { useAuctionSelector } from '../../store/hooks';
 import { selectOwnTeam } from '../../store/selectors/auctionSelectors';
-import { selectIsOnline } from '../../store/selectors/connectionSelectors';
 import { ExportButtons } from './ExportButtons';
 import { ReportMenu } from './ReportMenu';
 import { ReportPanes } from './ReportPanes';
@@ -29,15 +27,9 @@ import { useReport } from './useReport';
 const SKELETON_HEIGHTS = [104, 76, 330];
 
 function UnloadedReport({ hasFailed }: { hasFailed: boolean }) {
-  const isOnline = useAppSelector(selectIsOnline);
-  const retryConnection = useRetry();
   return (
     <ScreenBody>
-      {hasFailed || !isOnline ? (
-        <LoadFailure subject="the report" isOffline={!isOnline} onRetry={retryConnection} />
-      ) : (
-        <LoadingSkeleton blockHeights={SKELETON_HEIGHTS} />
-      )}
+      <LoadingState subject="the report" hasFailed={hasFailed} skeletonHeights={SKELETON_HEIGHTS} />
     </ScreenBody>
   );
 }
