@@ -43,7 +43,7 @@ const lotRowSchema = z
 
 /** `rowNumber` counts as a spreadsheet does: the header is row 1. */
 type NumberedRow<Schema extends z.ZodType> = z.output<Schema> & { rowNumber: number };
-export type TeamRow = NumberedRow<typeof teamRowSchema>;
+type TeamRow = NumberedRow<typeof teamRowSchema>;
 export type LotRow = NumberedRow<typeof lotRowSchema>;
 
 /** The teams of a past auction, and its lots with their results. */

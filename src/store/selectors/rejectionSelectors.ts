@@ -53,7 +53,7 @@ function convertFailedOp({ id, type, description, reason }: FailedOp): Rejection
 }
 
 /** Groups the results that the host has not dismissed. */
-export function groupOpResults(auctionId: string, opResults: OpResult[]): RejectionGroup[] {
+function groupOpResults(auctionId: string, opResults: OpResult[]): RejectionGroup[] {
   const rejections = sortBy(opResults, ['revision', 'sequence'])
     .filter(opResult => opResult.needsReview)
     .map(convertOpResult);

@@ -11,7 +11,7 @@ import type { SyncTask } from './syncContext';
 /** Lets a bid that was placed at the deadline reach this device before it closes the lot. */
 const CLOSE_GRACE_MS = 300;
 /** How long a result stays on screen before the next lot opens by itself. */
-export const AUTO_OPEN_DELAY_MS = 4000;
+const AUTO_OPEN_DELAY_MS = 4000;
 /** Spaces the repeats of a close that the server finds not due. */
 const MIN_STEP_INTERVAL_MS = 500;
 
