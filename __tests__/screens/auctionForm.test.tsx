@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createPresetDatePicker } from '../../dev/fakes/presetDatePicker';
 import { getPlayerName, getTeamName } from '../../dev/fixtures/sampleNames';
-import { mergeDocument, readDocument } from '../../dev/seed/adminDatabase';
+import { mergeDocument, readCollection, readDocument } from '../../dev/seed/adminDatabase';
 import { seedUser } from '../../dev/seed/seedUser';
+import { dropNextResponse } from '../support/dropResponse';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { openSetup } from '../support/setupScreen';
 
@@ -77,6 +78,51 @@ test.each([
   await pressControl('radio', 'Number draft');
 
   expect(await screen.findByLabelText('Numbers per team')).toHaveDisplayValue(expectedSquadSize);
+});
+
+describe('the increment', () => {
+  test('follows the budget of a new auction', async () => {
+    await fillCreateForm();
+
+    await fillField('Team budget', '200');
+
+    expect(screen.getByLabelText('Minimum increment')).toHaveDisplayValue('1');
+  });
+
+  test('stays once the host has entered it', async () => {
+    await fillCreateForm();
+    await fillField('Minimum increment', '5');
+
+    await fillField('Team budget', '200');
+
+    expect(screen.getByLabelText('Minimum increment')).toHaveDisplayValue('5');
+  });
+
+  test('of a saved auction does not follow its budget', async () => {
+    await openEditForm();
+
+    await fillField('Team budget', '200');
+
+    expect(screen.getByLabelText('Minimum increment')).toHaveDisplayValue('10');
+  });
+});
+
+test('a retry after a lost response saves the edits made in between', async () => {
+  const host = await fillCreateForm();
+  dropNextResponse('createAuction');
+  await pressButton('Save and add teams');
+  await screen.findByRole('alert');
+  await fillField('Team budget', '200');
+
+  await pressButton('Save and add teams');
+
+  await screen.findByRole('heading', { name: 'Harbour Cup' });
+  await waitFor(async () => {
+    const auctions = await readCollection('auctions');
+    expect(auctions.filter(({ hostId }) => hostId === host.id)).toMatchObject([
+      { defaultBudget: 200 },
+    ]);
+  });
 });
 
 test('a plan that expired during the form opens Paywall, and a purchase creates the auction', async () => {

@@ -74,7 +74,7 @@ test('a bidder who skips a number cannot bid on it', async () => {
   expect(await screen.findByRole('button', { name: 'You skipped' })).toBeDisabled();
 });
 
-test('being outbid is heard, felt and announced', async () => {
+test('being outbid triggers a sound, a haptic and an announcement', async () => {
   const room = await renderAsBidder({ bids: [{ teamId: 'team-1', amount: 100 }] });
 
   await placeRivalBid(room, 110);
@@ -121,6 +121,17 @@ test('a bidder can change team before the first bid', async () => {
   expect(
     await screen.findByRole('button', { name: /^Metro Mavericks, owner Neha Kapoor/ }),
   ).toBeOnTheScreen();
+});
+
+test('leaving removes the auction from My Auctions', async () => {
+  await renderAsBidder();
+  await pressButton('Auction menu');
+  await pressButton('Leave auction');
+  await screen.findByRole('heading', { name: 'Leave this auction?' });
+
+  await pressButton('Leave auction');
+
+  expect(await screen.findByText('Create your first auction')).toBeOnTheScreen();
 });
 
 test('a spectator sees the lot and no bidding controls', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
@@ -99,6 +99,29 @@ describe('with a lot open', () => {
     expect(await screen.findByLabelText('Arjun Mehta is unsold')).toBeOnTheScreen();
   });
 
+  test('teams with the same initials are told apart by name', async () => {
+    const teams = ['Team Mike', 'Team Matt', 'Team Mary', 'Team Mo', 'Team Mia', 'Team Max'].map(
+      name => ({ name }),
+    );
+    await renderAsHost({ teams });
+
+    const button = await screen.findByRole('button', { name: 'Bid 100 for Team Matt' });
+
+    expect(within(button).getByText('Matt')).toBeOnTheScreen();
+  });
+
+  test('Assign sells the open lot at the entered price', async () => {
+    await renderAsHost({ bids: ONE_BID });
+    await pressButton('Assign');
+    await fillField('Price', '40');
+
+    await pressButton('Assign player');
+
+    expect(
+      await screen.findByLabelText('Arjun Mehta sold to Harbour Hawks for 40'),
+    ).toBeOnTheScreen();
+  });
+
   test('Pause turns into Resume', async () => {
     await renderAsHost();
 
@@ -152,6 +175,53 @@ describe('between lots', () => {
     expect(await screen.findByRole('heading', { name: 'Lucía Fernández' })).toBeOnTheScreen();
   });
 
+  test('choosing a lot resumes a paused auction', async () => {
+    await renderAsHost({ status: 'paused', openLotId: undefined });
+    await pressButton('Choose a player');
+
+    await pressButton(/Lucía Fernández/);
+
+    expect(await screen.findByRole('heading', { name: 'Lucía Fernández' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  test('Choose pauses an auction whose next lot would open automatically', async () => {
+    await renderAsHost({ settings: { isAutoOpenEnabled: true } });
+    await pressButton('Unsold');
+
+    await pressButton('Choose a player');
+
+    expect(await screen.findByText('PAUSED', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("Assign charges a pending lot's base price to the picked team", async () => {
+    await renderAsHost({ openLotId: undefined });
+    await pressButton('Assign');
+    await pressButton(/Lucía Fernández/);
+    await pressControl('radio', /Metro Mavericks/);
+
+    await pressButton('Assign player');
+
+    expect(
+      await screen.findByRole('button', { name: /^Metro Mavericks.* 900 left, squad 1/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Finish is the main action once every squad is full', async () => {
+    await renderAsHost({
+      teams: [{ maxSquad: 1 }, { maxSquad: 1 }],
+      lots: [
+        { result: { teamId: 'team-1', price: 100 } },
+        { result: { teamId: 'team-2', price: 100 } },
+        {},
+      ],
+      openLotId: undefined,
+    });
+
+    expect(await screen.findByRole('button', { name: 'Finish auction' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next player' })).toBeNull();
+  });
+
   test("correcting a price from Results changes the buyer's budget", async () => {
     await renderAsHost({
       lots: [{ result: { teamId: 'team-1', price: 300 } }, {}],
@@ -187,5 +257,34 @@ describe('between lots', () => {
 
     expect(await screen.findByLabelText('Unsold: 3')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'View report' })).toBeEnabled();
+  });
+});
+
+describe('from the menu', () => {
+  test('a late player joins the pool', async () => {
+    await renderAsHost();
+    await pressButton('Auction menu');
+    await pressButton('Add a player');
+    await fillField('Name', 'Kabir Shah');
+
+    await pressButton('Save');
+    await pressControl('tab', 'Up next');
+
+    expect(await screen.findByLabelText('Kabir Shah, 100')).toBeOnTheScreen();
+  });
+
+  test("People releases a bidder's team", async () => {
+    await renderAsHost();
+    await pressButton('Auction menu');
+    await pressButton('People');
+    await pressButton(/Bids for Harbour Hawks/);
+    await pressButton('Release Harbour Hawks');
+
+    await pressButton('Release');
+    await pressButton('Close');
+
+    expect(
+      await screen.findByRole('button', { name: /^Harbour Hawks, no owner/ }),
+    ).toBeOnTheScreen();
   });
 });

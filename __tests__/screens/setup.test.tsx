@@ -3,6 +3,7 @@ import { readDocument } from '../../dev/seed/adminDatabase';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
 import { formatJoinCode } from '../../domain/invitation';
+import { dropNextResponse } from '../support/dropResponse';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { expectStoredDocuments, openSetup } from '../support/setupScreen';
 
@@ -109,6 +110,27 @@ describe('Lots', () => {
     await pressControl('alert', /Tap to undo/);
 
     await expectLotSequence(auctionId, ['lot-1', 'lot-2']);
+  });
+
+  test('one base price applies to the pool and not to an assigned captain', async () => {
+    const { auctionId } = await openLotsTab({
+      lots: [
+        { basePrice: 50 },
+        { basePrice: 50, result: { teamId: 'team-1', price: 0 } },
+        { basePrice: 80 },
+      ],
+    });
+    await pressButton('List options');
+    await pressButton('Set one base price');
+    await fillField('Base price', '1');
+
+    await pressButton('Set for 2 players');
+
+    await expectStoredDocuments(auctionId, 'lots', [
+      { basePrice: 1 },
+      { basePrice: 50 },
+      { basePrice: 1 },
+    ]);
   });
 
   test('Delete all keeps an assigned captain', async () => {
@@ -218,6 +240,19 @@ describe('menu', () => {
       await screen.findByRole('heading', { name: 'Office Premier League 2' }),
     ).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Teams 2' })).toBeOnTheScreen();
+  });
+
+  test('a duplication retried after a lost response takes the edited name', async () => {
+    await openSetup({ status: 'cancelled' });
+    await pressButton('Make a copy');
+    dropNextResponse('duplicateAuction');
+    await pressButton('Create the copy');
+    await screen.findByRole('alert');
+    await fillField('Name', 'Winter League');
+
+    await pressButton('Create the copy');
+
+    expect(await screen.findByRole('heading', { name: 'Winter League' })).toBeOnTheScreen();
   });
 
   test('deleting a draft returns to Home', async () => {

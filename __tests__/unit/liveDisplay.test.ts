@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { buildAuctionState } from '../../dev/fixtures/auctionFixtures';
 import { getCountdownPhase, getRingFraction } from '../../domain/countdownPhase';
 import { formatPriceRatio } from '../../domain/lotText';
@@ -7,7 +8,7 @@ import {
   selectConfirmedTopBid,
   selectLeadingTeam,
 } from '../../src/screens/LiveAuction/liveSelectors';
-import { describeBidLimit } from '../../src/screens/LiveAuction/teams/teamText';
+import { describeBidLimit, describeOwner } from '../../src/screens/LiveAuction/teams/teamText';
 import {
   formatBidAge,
   formatCountdown,
@@ -123,16 +124,32 @@ describe('the tabs', () => {
 
 describe("the host's team grid", () => {
   test.each([
-    [2, { hasNames: true, rowCount: 1, columnWidth: 165 }],
-    [6, { hasNames: false, rowCount: 1, columnWidth: 55 }],
-    [12, { hasNames: false, rowCount: 2, columnWidth: 55 }],
-  ])('fits %i teams on a phone', (teamCount, expectedLayout) => {
-    expect(getTeamGridLayout({ teamCount, width: 330, maxRowCount: 2 })).toEqual(expectedLayout);
+    [2, 3, { isWide: true, rowCount: 1, columnWidth: 165 }],
+    [8, 3, { isWide: false, rowCount: 2, columnWidth: 82.5 }],
+    [12, 3, { isWide: false, rowCount: 3, columnWidth: 82.5 }],
+    [12, 2, { isWide: false, rowCount: 2, columnWidth: 55 }],
+  ])('fits %i teams in up to %i rows of a phone', (teamCount, maxRowCount, expectedLayout) => {
+    expect(getTeamGridLayout(range(teamCount), { width: 330, maxRowCount })).toMatchObject(
+      expectedLayout,
+    );
+  });
+
+  test('fills each row from left to right', () => {
+    const { columns } = getTeamGridLayout(['A', 'B', 'C', 'D', 'E'], {
+      width: 330,
+      maxRowCount: 2,
+    });
+
+    expect(columns).toEqual([['A', 'D'], ['B', 'E'], ['C']]);
   });
 
   test('shows half a column when it scrolls', () => {
-    const { columnWidth } = getTeamGridLayout({ teamCount: 20, width: 330, maxRowCount: 2 });
+    const { columnWidth } = getTeamGridLayout(range(20), { width: 330, maxRowCount: 2 });
 
     expect(330 / columnWidth).toBe(5.5);
   });
+});
+
+test("a placeholder team does not repeat its owner's name", () => {
+  expect(describeOwner({ name: 'Rosa Vidal', ownerName: 'Rosa Vidal' })).toBe('Joined');
 });

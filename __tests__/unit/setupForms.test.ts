@@ -12,6 +12,7 @@ import { createTeamFormSchema } from '../../src/components/HostTools/teamForm';
 import {
   createAuctionFormSchema,
   formatAmountText,
+  getDefaultIncrement,
   getFormValues,
 } from '../../src/screens/AuctionForm/auctionFormValues';
 
@@ -67,6 +68,16 @@ describe('auction form', () => {
     expect(getErrorsByField(parseAuctionForm({ [field]: value }))).toEqual({
       [field]: expectedMessage,
     });
+  });
+
+  test.each([
+    [1, 1],
+    [200, 1],
+    [500, 2],
+    [10_000, 50],
+    [10_000_000, 50_000],
+  ])('a budget of %i has a default increment of %i', (budget, expectedIncrement) => {
+    expect(getDefaultIncrement(budget)).toBe(expectedIncrement);
   });
 
   test('accepts a past start that was not changed', () => {

@@ -1,17 +1,17 @@
 import Shield from 'lucide-react-native/icons/shield';
 import { View } from 'react-native';
-import { formatAuctionAmount } from '../../../domain/amountFormat';
-import { getRemainingBudget, isSquadFull } from '../../../domain/bidding';
+import { isSquadFull } from '../../../domain/bidding';
 import { filterByQuery } from '../../../domain/lotSearch';
 import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import type { Team } from '../../../domain/schemas/team';
-import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
+import { FORMAT_WORDING } from '../../../domain/wording';
 import { TeamShield } from '../Artwork/TeamShield';
 import { StateMessage } from '../Feedback/StateMessage';
 import { OptionRow } from '../Input/OptionRow';
 import { Sheet } from '../Sheet/Sheet';
+import { describeBuyer } from './rowText';
 import { SearchableSheetList } from './SearchableSheetList';
 
 const MAX_TEAM_COUNT_WITHOUT_SEARCH = 12;
@@ -23,14 +23,6 @@ interface BuyerPickerSheetProps {
   selectedTeamId: string | undefined;
   onPick(teamId: string): void;
   onClose(): void;
-}
-
-/** "700 left · 1 of 3 players", or why the team cannot buy. */
-export function describeBuyer(auction: Auction, team: Team): string {
-  const squadSize = formatCount(team.maxSquad, FORMAT_WORDING[auction.format].lotNoun);
-  const remainingBudget = formatAuctionAmount(getRemainingBudget(team), auction.unit);
-  const status = isSquadFull(team) ? 'Squad full' : `${remainingBudget} left`;
-  return `${status} · ${team.squadCount} of ${squadSize}`;
 }
 
 function searchTeams(teams: Team[], query: string): Team[] {

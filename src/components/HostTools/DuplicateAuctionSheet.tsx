@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { auctionSettingsSchema, type Auction } from '../../../domain/schemas/auction';
 import { isPlanRefusal } from '../../../domain/refusals';
 import { FORMAT_WORDING } from '../../../domain/wording';
-import { useNewAuctionId } from '../../hooks/useNewAuctionId';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useDuplicateAuctionMutation } from '../../store/api/auctionsApi';
 import { getFailureReason } from '../../store/api/requests';
@@ -16,12 +15,13 @@ import { enqueueToast } from '../Feedback/toasts';
 import { TextField } from '../Input/TextField';
 import { Sheet } from '../Sheet/Sheet';
 import { getNextSeasonName } from './nextSeasonName';
+import { useAuctionCreation } from './useAuctionCreation';
 
 /** Opens the copy's Setup once it exists. */
 export function DuplicateAuctionSheet({ auction, onClose }: { auction: Auction; onClose(): void }) {
   const navigation = useNavigation();
   const openPaywall = usePaywall();
-  const auctionId = useNewAuctionId();
+  const creation = useAuctionCreation(openSetup);
   const teams = useAuctionSelector(selectTeams, auction.id);
   const [sendDuplication, { isLoading }] = useDuplicateAuctionMutation();
   const { control, formState, handleSubmit } = useForm({
@@ -29,15 +29,20 @@ export function DuplicateAuctionSheet({ auction, onClose }: { auction: Auction; 
     defaultValues: { name: getNextSeasonName(auction.name) },
   });
 
+  function openSetup(auctionId: string, { name }: { name: string }) {
+    enqueueToast('success', `${name} created`);
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Home' }, { name: 'Setup', params: { auctionId } }],
+    });
+  }
+
   async function duplicateAuction({ name }: { name: string }) {
+    const { auctionId } = creation;
     const { error } = await sendDuplication({ auctionId, sourceAuctionId: auction.id, name });
-    if (!error) {
-      enqueueToast('success', `${name} created`);
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Setup', params: { auctionId } }],
-      });
-    } else if (isPlanRefusal(getFailureReason(error))) {
+    if (!error) return creation.recordSuccess({ name });
+    creation.recordFailure();
+    if (isPlanRefusal(getFailureReason(error))) {
       const teamCount = teams.filter(team => !team.isPlaceholder).length;
       openPaywall({ reason: 'teamLimit', teamCount }, () => duplicateAuction({ name }));
     } else {
@@ -49,7 +54,7 @@ export function DuplicateAuctionSheet({ auction, onClose }: { auction: Auction; 
   return (
     <Sheet
       title="Duplicate for next season"
-      subtitle={`The copy has the same setup and ${FORMAT_WORDING[auction.format].lotNoun}s, with a new code. Owners, sales and pictures are not copied.`}
+      subtitle={`The copy has the same setup and ${FORMAT_WORDING[auction.format].lotNoun}s, with a new code. Owners and sales are not copied.`}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
     >
@@ -60,7 +65,11 @@ export function DuplicateAuctionSheet({ auction, onClose }: { auction: Auction; 
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <ActionButton label="Create the copy" isPending={isLoading} onPress={submitName} />
+      <ActionButton
+        label="Create the copy"
+        isPending={isLoading || creation.isReconciling}
+        onPress={submitName}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { FORMAT_ICONS } from '../Auction/FormatIcon';
 import { LotRow } from '../Auction/LotRow';
 import { StateMessage } from '../Feedback/StateMessage';
 import { Sheet } from '../Sheet/Sheet';
+import { describeLot } from './rowText';
 import { SearchableSheetList } from './SearchableSheetList';
 
 interface LotPickerSheetProps {
@@ -26,11 +27,6 @@ export function LotPickerSheet({ auction, title, statuses, onPick, onClose }: Lo
   const lots = allLots.filter(lot => statuses.includes(lot.status));
   const { lotNoun } = FORMAT_WORDING[auction.format];
 
-  function getSubtitle({ role, soldToTeamId, status }: Lot): string {
-    const buyerName = soldToTeamId && teamsById?.[soldToTeamId]?.name;
-    return [status === 'unsold' && 'Unsold', buyerName, role].filter(Boolean).join(' · ');
-  }
-
   return (
     <Sheet title={title} isFullHeight onClose={onClose}>
       {lots.length === 0 ? (
@@ -48,7 +44,7 @@ export function LotPickerSheet({ auction, title, statuses, onPick, onClose }: Lo
             <LotRow
               lot={lot}
               unit={auction.unit}
-              subtitle={getSubtitle(lot)}
+              subtitle={describeLot(lot, teamsById)}
               onPress={() => onPick(lot)}
             />
           )}

@@ -13,6 +13,7 @@ import { AmountField } from '../Input/AmountField';
 import { getNextKeyProps } from '../Input/returnKey';
 import { TextField } from '../Input/TextField';
 import { Sheet } from '../Sheet/Sheet';
+import { formatAmountInput } from './amountInput';
 import { createNumbersFormSchema, getDefaultBasePrice } from './lotForm';
 
 function getSubmitLabel(firstNumber: number, count: number | undefined): string {
@@ -27,7 +28,10 @@ export function NumbersFormSheet({ auction, onClose }: { auction: Auction; onClo
   const schema = createNumbersFormSchema(lots.length);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { count: '', basePrice: String(getDefaultBasePrice(auction, lots)) },
+    defaultValues: {
+      count: '',
+      basePrice: formatAmountInput(getDefaultBasePrice(auction, lots), auction.unit),
+    },
   });
   const countText = useWatch({ control, name: 'count' });
   const firstNumber = getNextNumber(lots);

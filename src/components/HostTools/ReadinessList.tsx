@@ -5,12 +5,6 @@ import { colors } from '../../theme/tokens';
 import { RowGroup } from '../Layout/Card';
 import { ListRow } from '../Layout/ListRow';
 
-const WARNING_TITLES: Record<ReadinessIssue['subject'], string> = {
-  teams: 'Check the budgets',
-  lots: 'Check the list',
-  plan: 'Check your plan',
-};
-
 interface ReadinessListProps {
   issues: ReadinessIssue[];
   onSelect(issue: ReadinessIssue): void;
@@ -30,8 +24,7 @@ export function ReadinessList({ issues, onSelect }: ReadinessListProps) {
       {issues.map(issue => (
         <ListRow
           key={issue.message}
-          title={issue.isBlocker ? 'Needed to start' : WARNING_TITLES[issue.subject]}
-          subtitle={issue.message}
+          title={issue.message}
           leading={<ReadinessIcon issue={issue} size={20} />}
           onPress={() => onSelect(issue)}
         />

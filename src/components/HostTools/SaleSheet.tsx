@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
+import { getRemainingBudget } from '../../../domain/bidding';
 import { getLotTitle } from '../../../domain/lotText';
 import type { Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
@@ -13,19 +14,18 @@ import { RowGroup } from '../Layout/Card';
 import { ListRow } from '../Layout/ListRow';
 import { Sheet } from '../Sheet/Sheet';
 import { AppText } from '../Text/AppText';
-import { BuyerPickerSheet, describeBuyer } from './BuyerPickerSheet';
+import { BuyerPickerSheet } from './BuyerPickerSheet';
 import { getReturnWording, ReturnLotSheet } from './ReturnLotSheet';
 import { useSaleForm } from './useSaleForm';
 
 interface SaleSheetProps {
   auction: Auction;
   lot: Lot;
-  initialTeamId?: string;
   /** Also called once the change is queued. */
   onClose(): void;
 }
 
-function describeLot({ unit }: Auction, lot: Lot): string {
+function describePriceAndRole({ unit }: Auction, lot: Lot): string {
   const price =
     lot.soldPrice === null
       ? `Base ${formatAuctionAmount(lot.basePrice, unit)}`
@@ -34,8 +34,8 @@ function describeLot({ unit }: Auction, lot: Lot): string {
 }
 
 /** Assigns a lot that is not sold to a team, or corrects or reverses the sale of one that is. */
-export function SaleSheet({ auction, lot, initialTeamId, onClose }: SaleSheetProps) {
-  const form = useSaleForm({ auction, lot, initialTeamId, onSaved: onClose });
+export function SaleSheet({ auction, lot, onClose }: SaleSheetProps) {
+  const form = useSaleForm(auction, lot, onClose);
   const [step, setStep] = useState<'price' | 'buyer' | 'return'>('price');
   const showPriceStep = () => setStep('price');
   const { buyer } = form;
@@ -64,14 +64,14 @@ export function SaleSheet({ auction, lot, initialTeamId, onClose }: SaleSheetPro
   return (
     <Sheet
       title={getLotTitle(lot)}
-      subtitle={describeLot(auction, lot)}
+      subtitle={describePriceAndRole(auction, lot)}
       hasUnsavedChanges={form.isPriceEdited}
       onClose={onClose}
     >
       <RowGroup>
         <ListRow
           title={buyer.name}
-          subtitle={describeBuyer(auction, buyer)}
+          subtitle={`Can pay up to ${formatAuctionAmount(getRemainingBudget(buyer), auction.unit)}`}
           leading={<TeamShield team={buyer} />}
           trailing={
             <AppText variant="captionStrong" tone="actionText">

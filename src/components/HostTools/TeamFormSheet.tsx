@@ -15,6 +15,7 @@ import { AmountField } from '../Input/AmountField';
 import { getNextKeyProps } from '../Input/returnKey';
 import { TextField } from '../Input/TextField';
 import { Sheet } from '../Sheet/Sheet';
+import { formatAmountInput } from './amountInput';
 import { TeamColorPicker } from './TeamColorPicker';
 import { createTeamFormSchema, SQUAD_SIZE_LABELS } from './teamForm';
 
@@ -32,7 +33,7 @@ export function TeamFormSheet({ auction, team, onClose }: TeamFormSheetProps) {
     resolver: zodResolver(createTeamFormSchema(team, teams)),
     defaultValues: {
       name: team.name,
-      budget: String(team.budget),
+      budget: formatAmountInput(team.budget, auction.unit),
       maxSquad: String(team.maxSquad),
       minSquad: String(team.minSquad ?? ''),
       colorIndex: team.colorIndex,

@@ -5,15 +5,15 @@ import { getRemainingBudget } from '../../../domain/bidding';
 import type { AmountUnit, Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import type { Team } from '../../../domain/schemas/team';
+import { formatAmountInput } from './amountInput';
 
 /** A sold lot starts from its sale, the open lot from its top bid, and any other from its base. */
-export function getSaleDefaults(auction: Auction, lot: Lot, initialTeamId?: string) {
+export function getSaleDefaults(auction: Auction, lot: Lot) {
   const topBid = auction.currentLotId === lot.id ? auction.topBid : null;
   const price = lot.soldPrice ?? topBid?.amount ?? lot.basePrice;
   return {
-    teamId: initialTeamId ?? lot.soldToTeamId ?? topBid?.teamId ?? '',
-    // Other units are edited on a number pad, which has no comma.
-    price: auction.unit === 'INR' ? formatAuctionAmount(price, 'INR') : String(price),
+    teamId: lot.soldToTeamId ?? topBid?.teamId ?? '',
+    price: formatAmountInput(price, auction.unit),
   };
 }
 

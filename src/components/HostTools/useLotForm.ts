@@ -8,6 +8,7 @@ import { addLots } from '../../store/actions/setupActions';
 import { useAuctionSelector } from '../../store/hooks';
 import { selectLots } from '../../store/selectors/auctionSelectors';
 import { enqueueToast } from '../Feedback/toasts';
+import { formatAmountInput } from './amountInput';
 import { getDefaultBasePrice, getRoleSuggestions, lotFormSchema } from './lotForm';
 
 /** Edits `lot`, or adds lots if there is none. */
@@ -19,7 +20,10 @@ export function useLotForm(auction: Auction, lot: Lot | undefined, onSaved: () =
     defaultValues: {
       label: lot?.label ?? '',
       role: lot?.role ?? '',
-      basePrice: String(lot?.basePrice ?? getDefaultBasePrice(auction, lots)),
+      basePrice: formatAmountInput(
+        lot?.basePrice ?? getDefaultBasePrice(auction, lots),
+        auction.unit,
+      ),
     },
   });
 

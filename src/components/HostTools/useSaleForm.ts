@@ -14,14 +14,7 @@ import { selectTeams } from '../../store/selectors/auctionSelectors';
 import { enqueueToast } from '../Feedback/toasts';
 import { createSaleFormSchema, getSaleDefaults } from './saleForm';
 
-interface SaleFormOptions {
-  auction: Auction;
-  lot: Lot;
-  initialTeamId?: string;
-  onSaved(): void;
-}
-
-export function useSaleForm({ auction, lot, initialTeamId, onSaved }: SaleFormOptions) {
+export function useSaleForm(auction: Auction, lot: Lot, onSaved: () => void) {
   const runHostAction = useHostAction(auction.id);
   // A correction replaces the sale, so its price and its squad slot are available again.
   const teams = useAuctionSelector(selectTeams, auction.id).map(team =>
@@ -29,7 +22,7 @@ export function useSaleForm({ auction, lot, initialTeamId, onSaved }: SaleFormOp
   );
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(createSaleFormSchema(teams, auction.unit)),
-    defaultValues: getSaleDefaults(auction, lot, initialTeamId),
+    defaultValues: getSaleDefaults(auction, lot),
   });
   const teamId = useWatch({ control, name: 'teamId' });
   const buyer = teams.find(team => team.id === teamId && !isSquadFull(team));

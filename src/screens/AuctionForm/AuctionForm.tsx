@@ -121,7 +121,7 @@ export function AuctionForm({
         </View>
         <FormatCards form={form} isLocked={isFormatLocked} />
         <View className="gap-2">
-          <BiddingSettings form={form} />
+          <BiddingSettings form={form} isNewAuction={savedAuction === undefined} />
           {savedAuction && savedAuction.teamCount > 0 && (
             <AppText variant="caption" tone="textSubtle">
               {describeDefaultsScope(savedAuction)}

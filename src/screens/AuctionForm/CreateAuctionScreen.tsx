@@ -4,9 +4,9 @@ import { isPlanRefusal } from '../../../domain/refusals';
 import type { AuctionSettings } from '../../../domain/schemas/auction';
 import { FORMAT_WORDING } from '../../../domain/wording';
 import { enqueueFailureToast } from '../../components/Feedback/requestToasts';
+import { useAuctionCreation } from '../../components/HostTools/useAuctionCreation';
 import { Screen } from '../../components/Layout/Screen';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
-import { useNewAuctionId } from '../../hooks/useNewAuctionId';
 import { usePaywall } from '../../hooks/usePaywall';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCreateAuctionMutation } from '../../store/api/auctionsApi';
@@ -16,28 +16,28 @@ import { NEW_AUCTION_SETTINGS } from './auctionFormValues';
 import { useAuctionForm } from './useAuctionForm';
 
 export function CreateAuctionScreen({ navigation }: RootScreenProps<'CreateAuction'>) {
-  const auctionId = useNewAuctionId();
+  const creation = useAuctionCreation(openSetup);
   const openPaywall = usePaywall();
   const [sendCreation, { isLoading }] = useCreateAuctionMutation();
   const { form, discardSheet, disableGuard } = useAuctionForm(NEW_AUCTION_SETTINGS);
   const format = useWatch({ control: form.control, name: 'format' });
   const { teamNoun, lotNoun } = FORMAT_WORDING[format];
 
+  function openSetup(auctionId: string, settings: AuctionSettings) {
+    if (!navigation.isFocused()) return;
+    disableGuard();
+    // The teams of a team auction are its lots.
+    navigation.replace('Setup', { auctionId, tab: settings.format === 'team' ? 'lots' : 'teams' });
+  }
+
   async function createAuction(settings: AuctionSettings) {
-    const { error } = await sendCreation({ auctionId, settings });
-    if (error) {
-      if (isPlanRefusal(getFailureReason(error))) {
-        openPaywall({ reason: 'createAuction' }, () => createAuction(settings));
-      } else {
-        enqueueFailureToast(error);
-      }
-    } else if (navigation.isFocused()) {
-      disableGuard();
-      // The teams of a team auction are its lots.
-      navigation.replace('Setup', {
-        auctionId,
-        tab: settings.format === 'team' ? 'lots' : 'teams',
-      });
+    const { error } = await sendCreation({ auctionId: creation.auctionId, settings });
+    if (!error) return creation.recordSuccess(settings);
+    creation.recordFailure();
+    if (isPlanRefusal(getFailureReason(error))) {
+      openPaywall({ reason: 'createAuction' }, () => createAuction(settings));
+    } else {
+      enqueueFailureToast(error);
     }
   }
 
@@ -50,7 +50,7 @@ export function CreateAuctionScreen({ navigation }: RootScreenProps<'CreateAucti
       <AuctionForm
         form={form}
         submitLabel="Save and add teams"
-        isPending={isLoading}
+        isPending={isLoading || creation.isReconciling}
         onSubmit={createAuction}
       />
       {discardSheet}

@@ -64,8 +64,13 @@ export function SettingField({
   );
 }
 
+interface AmountSettingFieldProps extends SettingFieldProps {
+  /** Called after each edit that leaves a valid amount. */
+  onAmountChange(amount: number): void;
+}
+
 /** Rewrites the amount when the field is left, which shows how it was read. */
-export function AmountSettingField(props: SettingFieldProps) {
+export function AmountSettingField({ onAmountChange, ...props }: AmountSettingFieldProps) {
   const { form, name } = props;
   const unit = useWatch({ control: form.control, name: 'unit' });
   const keyboardType = getAmountKeyboardType(unit);
@@ -74,9 +79,12 @@ export function AmountSettingField(props: SettingFieldProps) {
     form.setValue(name, text, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
 
-  // A number pad has no comma, so any comma is a group separator that the edit has displaced.
-  const handleChange = (text: string) =>
+  function handleChange(text: string) {
+    // A number pad has no comma, so any comma is a group separator that the edit has displaced.
     setText(keyboardType === 'number-pad' ? text.replaceAll(',', '') : text);
+    const parsed = parseAmount(form.getValues(name));
+    if (parsed.ok) onAmountChange(parsed.amount);
+  }
 
   function handleBlur() {
     const parsed = parseAmount(form.getValues(name));

@@ -14,16 +14,19 @@ import { allowEmptyText, integerTextSchema } from '../../components/Input/fieldS
 
 export const DEFAULT_MAX_SQUADS: Record<AuctionFormat, number> = { player: 11, team: 1, number: 1 };
 
+const DEFAULT_BUDGET = 10_000;
+const MIN_INCREMENTS_PER_BUDGET = 200;
+
 export const NEW_AUCTION_SETTINGS: AuctionSettings = {
   name: '',
   sport: '',
   format: 'player',
   visibility: 'private',
   scheduledAt: null,
-  defaultBudget: 10_000,
+  defaultBudget: DEFAULT_BUDGET,
   defaultMaxSquad: DEFAULT_MAX_SQUADS.player,
   defaultMinSquad: null,
-  increment: 50,
+  increment: getDefaultIncrement(DEFAULT_BUDGET),
   incrementTiers: [],
   timerSec: 30,
   unit: 'points',
@@ -96,4 +99,11 @@ export function getFormValues(settings: AuctionSettings): AuctionFormValues {
     })),
     timerSec: String(settings.timerSec),
   };
+}
+
+/** The largest of 1, 2, 5, 10, 20, 50 and so on that gives `budget` enough steps. */
+export function getDefaultIncrement(budget: number): number {
+  const maxIncrement = Math.max(1, Math.floor(budget / MIN_INCREMENTS_PER_BUDGET));
+  const magnitude = 10 ** (String(maxIncrement).length - 1);
+  return [5 * magnitude, 2 * magnitude].find(amount => amount <= maxIncrement) ?? magnitude;
 }

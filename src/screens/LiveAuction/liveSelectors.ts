@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isSquadFull } from '../../../domain/bidding';
 import {
   selectAuction,
   selectBidHistory,
@@ -19,6 +20,10 @@ export function selectTeam(state: RootState, auctionId: string, teamId: string |
 export const selectTeamsOwnFirst = createSelector([selectTeams, selectOwnTeam], (teams, ownTeam) =>
   ownTeam ? [ownTeam, ...teams.filter(team => team !== ownTeam)] : teams,
 );
+
+export function selectAreSquadsFull(state: RootState, auctionId: string): boolean {
+  return selectTeams(state, auctionId).every(isSquadFull);
+}
 
 /** The top bid without the bids that the server has yet to decide. */
 export function selectConfirmedTopBid(state: RootState, auctionId: string) {

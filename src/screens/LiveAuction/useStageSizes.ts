@@ -12,7 +12,7 @@ const STAGE_SIZES = {
     resultAvatar: 76,
     resultAmount: 52,
     stamp: 34,
-    teamGridRowCount: 1,
+    teamGridRowCount: 2,
   },
   regular: {
     padding: 18,
@@ -22,7 +22,7 @@ const STAGE_SIZES = {
     resultAvatar: 120,
     resultAmount: 76,
     stamp: 48,
-    teamGridRowCount: 2,
+    teamGridRowCount: 3,
   },
   large: {
     padding: 24,
@@ -32,7 +32,7 @@ const STAGE_SIZES = {
     resultAvatar: 128,
     resultAmount: 84,
     stamp: 52,
-    teamGridRowCount: 3,
+    teamGridRowCount: 4,
   },
 };
 

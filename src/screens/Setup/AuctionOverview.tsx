@@ -7,13 +7,14 @@ import { FORMAT_WORDING } from '../../../domain/wording';
 import { FormatIcon } from '../../components/Auction/FormatIcon';
 import { StatusBadge } from '../../components/Auction/StatusBadge';
 import { ActionButton } from '../../components/Button/ActionButton';
+import { FigureRow } from '../../components/HostTools/FigureRow';
 import { ReadinessList } from '../../components/HostTools/ReadinessList';
+import { describeBidTimer } from '../../components/HostTools/rowText';
 import { SQUAD_SIZE_LABELS } from '../../components/HostTools/teamForm';
 import { RowGroup, SpotlightCard } from '../../components/Layout/Card';
 import { ListRow } from '../../components/Layout/ListRow';
 import { AppText } from '../../components/Text/AppText';
 import { useReadinessIssues } from '../../hooks/useReadinessIssues';
-import { FigureRow } from './FigureRow';
 import { useIssueNavigation } from './useIssueNavigation';
 
 function SettingRow({ title, value }: { title: string; value: string }) {
@@ -57,10 +58,7 @@ export function AuctionOverview({ auction }: { auction: Auction }) {
           title="Minimum increment"
           value={formatAuctionAmount(auction.increment, unit)}
         />
-        <SettingRow
-          title="Bid timer"
-          value={auction.isManualClose ? 'Off' : `${auction.timerSec} s`}
-        />
+        <SettingRow title="Bid timer" value={describeBidTimer(auction)} />
       </RowGroup>
       <ActionButton
         label="Edit auction"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -33,7 +33,7 @@ export function SetupMenu({ auction }: { auction: Auction }) {
       title: 'Report',
       onPress: () => navigation.navigate('Report', { auctionId }),
     },
-    { icon: CopyPlus, title: 'Duplicate for next season', onPress: () => setSheet('duplicate') },
+    { icon: Copy, title: 'Duplicate for next season', onPress: () => setSheet('duplicate') },
     !hasEnded(auction) && {
       icon: Ban,
       title: 'Cancel auction',

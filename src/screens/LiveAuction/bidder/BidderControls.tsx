@@ -19,6 +19,7 @@ export function BidderControls({ auction, team }: { auction: Auction; team: Team
   const minBid = getMinBid(auction);
   const isLocked = usePressLock(minBid);
   const maxBidText = formatAuctionAmount(getMaxBid(auction, team), auction.unit);
+  const isInBidding = !isSquadFull(team) && !auction.skippedTeamIds.includes(team.id);
   const canSkip = auction.format === 'number';
   const sideButtonProps = {
     variant: 'secondary',
@@ -29,7 +30,7 @@ export function BidderControls({ auction, team }: { auction: Auction; team: Team
 
   return (
     <>
-      <BidderStatusLine status={status} maxBidText={isSquadFull(team) ? null : maxBidText} />
+      <BidderStatusLine status={status} maxBidText={isInBidding ? maxBidText : null} />
       <View className="flex-row gap-2">
         <ActionButton
           {...sideButtonProps}

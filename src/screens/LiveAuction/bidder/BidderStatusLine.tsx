@@ -23,7 +23,7 @@ const STATUS_STYLES: Record<BidderStatus['kind'], { Icon: IconComponent; tone: T
 
 interface BidderStatusLineProps {
   status: BidderStatus;
-  /** Null for a team whose squad is full. */
+  /** Null for a team whose squad is full or that has skipped. */
   maxBidText: string | null;
 }
 
@@ -32,7 +32,9 @@ export function BidderStatusLine({ status, maxBidText }: BidderStatusLineProps) 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <View className="max-w-full flex-row items-center gap-1.5">
-        <Icon size={15} color={colors[tone]} />
+        <View>
+          <Icon size={15} color={colors[tone]} />
+        </View>
         <AppText variant="captionStrong" tone={tone} className="shrink">
           {status.text}
         </AppText>

@@ -12,12 +12,12 @@ import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import type { Team } from '../../../../domain/schemas/team';
 import { ActionButton } from '../../../components/Button/ActionButton';
+import { FigureRow } from '../../../components/HostTools/FigureRow';
 import { AmountField } from '../../../components/Input/AmountField';
 import { Card } from '../../../components/Layout/Card';
 import { ConfirmSheet } from '../../../components/Sheet/ConfirmSheet';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { CountdownRing } from '../stage/CountdownRing';
-import { FigureRow } from '../stage/FigureRow';
 import { getBidRefusal, isFarAboveMinBid } from './teamBidding';
 
 const customBidSchema = z.object({ amount: amountTextSchema });

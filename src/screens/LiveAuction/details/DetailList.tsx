@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { pick } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SegmentedTabs } from '../../../components/Input/SegmentedTabs';
 import { Divider } from '../../../components/Layout/Card';
@@ -20,7 +20,10 @@ import { ListPlaceholder } from './ListPlaceholder';
 import { useDetailItems, type DetailItem } from './useDetailItems';
 import { useLotCardVisibility } from './useLotCardVisibility';
 
-const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingBottom: 8 };
+/** The height of rows that selecting a tab brings into view. */
+const MIN_VISIBLE_LIST_HEIGHT = 140;
+/** The bottom padding lets the list scroll that far before its rows have loaded. */
+const LIST_PADDING = { paddingHorizontal: layout.gutter, paddingBottom: MIN_VISIBLE_LIST_HEIGHT };
 
 interface DetailListProps extends PaneProps {
   /** Scrolls with the list, above its tabs, and returns into view when a lot opens. */
@@ -47,6 +50,7 @@ function TabbedList({
   currentLotId,
 }: DetailListProps & ListContext) {
   const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const headerHeight = useRef(0);
   const ownTeamId = useAuctionSelector(selectOwnTeam, auctionId)?.id;
   const canCorrectSales = useAuctionSelector(selectCanCorrectSales, auctionId);
   const [selectedName, setSelectedName] = useState<DetailTabName | null>(null);
@@ -70,6 +74,20 @@ function TabbedList({
     if (hasLotCard) listRef.current?.scrollToTop();
   }, [currentLotId, hasLotCard]);
 
+  function handleHeaderLayout(event: LayoutChangeEvent) {
+    headerHeight.current = event.nativeEvent.layout.height;
+  }
+
+  /** The rows can start under the controls, where selecting a tab would appear to do nothing. */
+  function selectTab(name: DetailTabName) {
+    setSelectedName(name);
+    const list = listRef.current;
+    if (!list) return;
+    const offset = headerHeight.current + MIN_VISIBLE_LIST_HEIGHT - list.getWindowSize().height;
+    if (offset > list.getAbsoluteLastScrollOffset())
+      list.scrollToOffset({ offset, animated: true });
+  }
+
   // The list spans the gutters, so that the team strip in its header scrolls to the screen's edges.
   return (
     <View className="-mx-gutter flex-1" onLayout={lotCard.handleLayout}>
@@ -84,14 +102,14 @@ function TabbedList({
         contentContainerStyle={LIST_PADDING}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
-          <View className="gap-3 pb-1">
+          <View className="gap-3 pb-1" onLayout={handleHeaderLayout}>
             {stage && <View className={isCardReplaced ? 'hidden' : 'flex'}>{stage}</View>}
             {teamStrip}
             {tabs.length > 1 ? (
               <SegmentedTabs<DetailTabName>
                 options={tabs}
                 value={activeTab.value}
-                onChange={setSelectedName}
+                onChange={selectTab}
               />
             ) : (
               <SectionLabel>{activeTab.label}</SectionLabel>

@@ -1,43 +1,12 @@
 import type { AmountUnit } from '../../../../domain/schemas/auction';
-import type { Lot } from '../../../../domain/schemas/lot';
 import type { Team } from '../../../../domain/schemas/team';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
-import { LotRow } from '../../../components/Auction/LotRow';
 import { ListRow } from '../../../components/Layout/ListRow';
 import { Badge } from '../../../components/Text/Badge';
-import { useAppSelector, useAuctionSelector } from '../../../store/hooks';
-import { selectCanCorrectSales, selectTeam } from '../liveSelectors';
 import type { OpenSheet } from '../sheets/liveSheet';
 import { BidRow } from './BidRow';
+import { LiveLotRow } from './LiveLotRow';
 import type { DetailItem } from './useDetailItems';
-
-interface RowProps {
-  unit: AmountUnit;
-  onOpenSheet: OpenSheet;
-}
-
-/** The host can press a closed lot, to correct its sale or to assign it. */
-export function LiveLotRow({
-  lot,
-  unit,
-  isBuyerShown,
-  onOpenSheet,
-}: RowProps & { lot: Lot; isBuyerShown: boolean }) {
-  const canCorrectSales = useAuctionSelector(selectCanCorrectSales, lot.auctionId);
-  const buyerName = useAppSelector(
-    state => selectTeam(state, lot.auctionId, lot.soldToTeamId)?.name,
-  );
-  const details = [lot.status === 'unsold' && 'Unsold', isBuyerShown && buyerName, lot.role];
-  const isPressable = canCorrectSales && lot.status !== 'pending';
-  return (
-    <LotRow
-      lot={lot}
-      unit={unit}
-      subtitle={details.filter(Boolean).join(' · ')}
-      onPress={isPressable ? () => onOpenSheet({ kind: 'sale', lot }) : undefined}
-    />
-  );
-}
 
 function OwnerRow({ team }: { team: Team }) {
   return (
@@ -50,10 +19,12 @@ function OwnerRow({ team }: { team: Team }) {
   );
 }
 
-interface DetailRowProps extends RowProps {
+interface DetailRowProps {
   item: DetailItem;
   index: number;
+  unit: AmountUnit;
   isBuyerShown: boolean;
+  onOpenSheet: OpenSheet;
 }
 
 export function DetailRow({ item, index, ...props }: DetailRowProps) {

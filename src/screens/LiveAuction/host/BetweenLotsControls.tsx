@@ -1,19 +1,21 @@
 import Dices from 'lucide-react-native/icons/dices';
 import Flag from 'lucide-react-native/icons/flag';
 import List from 'lucide-react-native/icons/list';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { isSquadFull } from '../../../../domain/bidding';
 import type { Auction } from '../../../../domain/schemas/auction';
 import { FORMAT_WORDING, formatCount } from '../../../../domain/wording';
 import { ActionButton } from '../../../components/Button/ActionButton';
 import { useHostAction } from '../../../hooks/useHostAction';
+import { enqueueOp } from '../../../store/actions/enqueueOps';
 import { openNextLot } from '../../../store/actions/liveActions';
 import { useAuctionSelector } from '../../../store/hooks';
-import { selectIsAwaitingClose, selectTeams } from '../../../store/selectors/auctionSelectors';
+import { selectIsAwaitingClose } from '../../../store/selectors/auctionSelectors';
 import { selectIsFresh } from '../../../store/selectors/connectionSelectors';
+import { selectAreSquadsFull } from '../liveSelectors';
 import type { OpenSheet } from '../sheets/liveSheet';
 import { usePressLock } from '../timing/usePressLock';
 import { ControlHint, PauseButton, Toolbar, ToolbarButton } from './HostButtons';
@@ -31,76 +33,89 @@ interface StepProps extends BetweenLotsControlsProps {
 function NextLotControls({ auction, onOpenSheet, isLocked, isAwaitingClose }: StepProps) {
   const runHostAction = useHostAction(auction.id);
   const isFresh = useAuctionSelector(selectIsFresh, auction.id);
-  const areSquadsFull = useAuctionSelector(selectTeams, auction.id).every(isSquadFull);
   const { lotNoun } = FORMAT_WORDING[auction.format];
   const isPaused = auction.status === 'paused';
   const isDraw = auction.format === 'number';
 
-  function getHint(): string | null {
-    if (isPaused) return `Resume to open the next ${lotNoun}`;
-    if (areSquadsFull) return 'Every squad is full';
-    const isOpenScheduled = auction.isAutoOpenEnabled && isFresh && auction.latestLot?.closedAt;
-    return isOpenScheduled ? `The next ${lotNoun} opens automatically` : null;
+  const isOpenScheduled =
+    auction.isAutoOpenEnabled && isFresh && !isPaused && Boolean(auction.latestLot?.closedAt);
+
+  /** Pauses first if the next lot would otherwise open while the host is choosing. */
+  function openLotPicker() {
+    if (isOpenScheduled) runHostAction(enqueueOp(auction.id, { type: 'pause' }));
+    onOpenSheet({ kind: 'pickLotToOpen' });
   }
 
-  const hint = getHint();
   return (
     <>
-      {hint !== null && <ControlHint>{hint}</ControlHint>}
+      {isOpenScheduled && <ControlHint>{`The next ${lotNoun} opens automatically`}</ControlHint>}
       <Toolbar>
-        <PauseButton auction={auction} />
+        {!isPaused && <PauseButton auction={auction} />}
         <ToolbarButton
           label="Choose"
           accessibilityLabel={`Choose a ${lotNoun}`}
           icon={List}
-          isDisabled={isPaused}
           isLocked={isLocked}
-          onPress={() => onOpenSheet({ kind: 'pickLotToOpen' })}
+          onPress={openLotPicker}
         />
         <ToolbarButton
-          label={areSquadsFull ? 'Finish' : 'Assign'}
-          icon={areSquadsFull ? Flag : UserRoundPlus}
+          label="Assign"
+          icon={UserRoundPlus}
           isLocked={isLocked}
-          onPress={() => onOpenSheet({ kind: areSquadsFull ? 'finish' : 'pickLotToAssign' })}
+          onPress={() => onOpenSheet({ kind: 'pickLotToAssign' })}
         />
       </Toolbar>
-      <ActionButton
-        label={isDraw ? 'Draw a number' : `Next ${lotNoun}`}
-        icon={isDraw ? Dices : SkipForward}
-        isDisabled={isPaused}
-        isPending={isAwaitingClose}
-        isLocked={isLocked}
-        onPress={() => runHostAction(openNextLot(auction.id))}
-      />
+      {isPaused ? (
+        <ActionButton
+          label="Resume"
+          icon={Play}
+          isLocked={isLocked}
+          onPress={() => runHostAction(enqueueOp(auction.id, { type: 'resume' }))}
+        />
+      ) : (
+        <ActionButton
+          label={isDraw ? 'Draw a number' : `Next ${lotNoun}`}
+          icon={isDraw ? Dices : SkipForward}
+          isPending={isAwaitingClose}
+          isLocked={isLocked}
+          onPress={() => runHostAction(openNextLot(auction.id))}
+        />
+      )}
     </>
   );
 }
 
+/** Why no further lot is offered. */
+function describeEnd({ format, lotCounts }: Auction): string {
+  const { lotNoun } = FORMAT_WORDING[format];
+  if (lotCounts.pending > 0) return 'Every squad is full.';
+  if (lotCounts.unsold === 0) return `Every ${lotNoun} is sold.`;
+  return `That was the last one. ${formatCount(lotCounts.unsold, lotNoun)} went unsold.`;
+}
+
 function FinishControls({ auction, onOpenSheet, isLocked, isAwaitingClose }: StepProps) {
   const { lotNoun } = FORMAT_WORDING[auction.format];
-  const unsoldCount = auction.lotCounts.unsold;
+  const areSquadsFull = useAuctionSelector(selectAreSquadsFull, auction.id);
   return (
     <>
-      <ControlHint>
-        {unsoldCount > 0
-          ? `That was the last one. ${formatCount(unsoldCount, lotNoun)} went unsold.`
-          : `Every ${lotNoun} is sold.`}
-      </ControlHint>
-      <Toolbar>
-        {auction.status === 'paused' && <PauseButton auction={auction} />}
-        {unsoldCount > 0 && (
+      <ControlHint>{describeEnd(auction)}</ControlHint>
+      {!areSquadsFull && (
+        <Toolbar>
+          {auction.status === 'paused' && <PauseButton auction={auction} />}
+          {auction.lotCounts.unsold > 0 && (
+            <ToolbarButton
+              label="Another round"
+              icon={Repeat}
+              onPress={() => onOpenSheet({ kind: 'reoffer' })}
+            />
+          )}
           <ToolbarButton
-            label="Another round"
-            icon={Repeat}
-            onPress={() => onOpenSheet({ kind: 'reoffer' })}
+            label={`Add a ${lotNoun}`}
+            icon={Plus}
+            onPress={() => onOpenSheet({ kind: 'addLot' })}
           />
-        )}
-        <ToolbarButton
-          label={`Add a ${lotNoun}`}
-          icon={Plus}
-          onPress={() => onOpenSheet({ kind: 'addLot' })}
-        />
-      </Toolbar>
+        </Toolbar>
+      )}
       <ActionButton
         label="Finish auction"
         icon={Flag}
@@ -114,9 +129,10 @@ function FinishControls({ auction, onOpenSheet, isLocked, isAwaitingClose }: Ste
 
 /** The main action stands where Sold stood, so it ignores the second tap of a double tap. */
 export function BetweenLotsControls(props: BetweenLotsControlsProps) {
-  const hasPendingLots = props.auction.lotCounts.pending > 0;
-  const isLocked = usePressLock(hasPendingLots ? 'next' : 'finish');
+  const areSquadsFull = useAuctionSelector(selectAreSquadsFull, props.auction.id);
+  const canOfferLot = props.auction.lotCounts.pending > 0 && !areSquadsFull;
+  const isLocked = usePressLock(canOfferLot ? props.auction.status : 'finish');
   const isAwaitingClose = useAuctionSelector(selectIsAwaitingClose, props.auction.id);
-  const StepControls = hasPendingLots ? NextLotControls : FinishControls;
+  const StepControls = canOfferLot ? NextLotControls : FinishControls;
   return <StepControls {...props} isLocked={isLocked} isAwaitingClose={isAwaitingClose} />;
 }

@@ -28,11 +28,11 @@ export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }
   const isPaused = auction.status === 'paused';
   const { teamNoun } = FORMAT_WORDING[auction.format];
 
-  const renderTeam = (team: Team, hasName: boolean) => (
+  const renderTeam = (team: Team, isWide: boolean) => (
     <TeamBidButton
       auction={auction}
       team={team}
-      hasName={hasName}
+      isWide={isWide}
       isLocked={isLocked}
       onBid={amount =>
         runHostAction(placeBidForTeam(auction.id, { teamId: team.id, kind: 'bid', amount }))
@@ -40,16 +40,7 @@ export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }
     />
   );
 
-  const renderSheetLink = (label: string, kind: Bid['kind']) => (
-    <ActionButton
-      label={label}
-      accessibilityLabel={`${kind === 'bid' ? 'Custom bid' : label} for a ${teamNoun}`}
-      variant="link"
-      size="compact"
-      isDisabled={isPaused}
-      onPress={() => setSheetKind(kind)}
-    />
-  );
+  const linkProps = { variant: 'link', size: 'compact', isDisabled: isPaused } as const;
 
   return (
     <View className="-mt-2.5">
@@ -59,8 +50,20 @@ export function TeamBidControls({ auction, lot }: { auction: Auction; lot: Lot }
             ? 'Resume to take bids'
             : `Tap a ${teamNoun} to bid ${formatAuctionAmount(minBid, auction.unit)}`}
         </AppText>
-        {auction.format === 'number' && renderSheetLink('Skip', 'skip')}
-        {renderSheetLink('Custom', 'bid')}
+        {auction.format === 'number' && (
+          <ActionButton
+            {...linkProps}
+            label="Skip"
+            accessibilityLabel={`Skip for a ${teamNoun}`}
+            onPress={() => setSheetKind('skip')}
+          />
+        )}
+        <ActionButton
+          {...linkProps}
+          label="Custom"
+          accessibilityLabel={`Custom bid for a ${teamNoun}`}
+          onPress={() => setSheetKind('bid')}
+        />
       </View>
       <TeamGrid teams={teams} renderTeam={renderTeam} />
       {sheetKind && (

@@ -1,26 +1,33 @@
-import { clamp } from 'es-toolkit';
+import { chunk, clamp, compact, unzip } from 'es-toolkit';
 
 export const GRID_GAP = 6;
 const MIN_COLUMN_WIDTH = 44 + GRID_GAP;
-const MIN_NAMED_COLUMN_WIDTH = 160;
+/** Fits about 13 characters of a name under its shield. */
+const PREFERRED_COLUMN_WIDTH = 80;
+/** Fits a name beside its shield. */
+const MIN_WIDE_COLUMN_WIDTH = 150;
 
 interface GridSpace {
-  teamCount: number;
   /** Includes the gap after the last column. */
   width: number;
   maxRowCount: number;
 }
 
 /**
- * Shows the teams' names if all of them fit, and otherwise only shields, in as few rows as
- * possible. If those overflow too, half a column shows that the grid scrolls.
+ * Arranges `items` in reading order. The grid adds rows up to `maxRowCount` and then narrows its
+ * columns. If those overflow too, half a column shows that the grid scrolls.
  */
-export function getTeamGridLayout({ teamCount, width, maxRowCount }: GridSpace) {
-  const hasNames = teamCount <= Math.floor(width / MIN_NAMED_COLUMN_WIDTH) * maxRowCount;
-  const minColumnWidth = hasNames ? MIN_NAMED_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
-  const maxColumnCount = Math.max(1, Math.floor(width / minColumnWidth));
-  const rowCount = clamp(Math.ceil(teamCount / maxColumnCount), 1, maxRowCount);
-  const columnCount = Math.max(1, Math.ceil(teamCount / rowCount));
-  const visibleColumnCount = columnCount > maxColumnCount ? maxColumnCount - 0.5 : columnCount;
-  return { hasNames, rowCount, columnWidth: width / visibleColumnCount };
+export function getTeamGridLayout<Item>(items: Item[], { width, maxRowCount }: GridSpace) {
+  const countColumns = (columnWidth: number) => Math.max(1, Math.floor(width / columnWidth));
+  const preferredRowCount = Math.ceil(items.length / countColumns(PREFERRED_COLUMN_WIDTH));
+  const rowCount = clamp(preferredRowCount, 1, maxRowCount);
+  const columnCount = Math.max(1, Math.ceil(items.length / rowCount));
+  const maxColumnCount = countColumns(MIN_COLUMN_WIDTH);
+  const columnWidth = width / (columnCount > maxColumnCount ? maxColumnCount - 0.5 : columnCount);
+  return {
+    columns: unzip(chunk(items, columnCount)).map(column => compact(column)),
+    rowCount,
+    columnWidth,
+    isWide: columnWidth >= MIN_WIDE_COLUMN_WIDTH,
+  };
 }

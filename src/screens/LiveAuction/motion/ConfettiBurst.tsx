@@ -8,19 +8,20 @@ const PARTICLE_COUNT = 32;
 const BURST_DURATION_MS = 2400;
 /** Multiples of this angle spread any number of particles evenly. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const SPREAD = { x: 185, y: 80 };
+const RADIUS_X = 185;
 const FALL_DISTANCE = 16;
 
 interface ParticleProps {
   index: number;
   color: string | undefined;
+  radiusY: number;
   progress: SharedValue<number>;
 }
 
-function Particle({ index, color, progress }: ParticleProps) {
+function Particle({ index, color, radiusY, progress }: ParticleProps) {
   const distance = 0.5 + (0.5 * index) / PARTICLE_COUNT;
-  const targetX = Math.cos(index * GOLDEN_ANGLE) * distance * SPREAD.x;
-  const targetY = Math.sin(index * GOLDEN_ANGLE) * distance * SPREAD.y;
+  const targetX = Math.cos(index * GOLDEN_ANGLE) * distance * RADIUS_X;
+  const targetY = Math.sin(index * GOLDEN_ANGLE) * distance * radiusY;
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
     const travel = interpolate(time, [0, 0.25, 1], [0, 0.85, 1]);
@@ -37,7 +38,7 @@ function Particle({ index, color, progress }: ParticleProps) {
 }
 
 /** Bursts once from the centre of its parent. With reduced motion it never shows. */
-export function ConfettiBurst({ color }: { color: string }) {
+export function ConfettiBurst({ color, height }: { color: string; height: number }) {
   const progress = useProgress(BURST_DURATION_MS);
   const palette = [color, colors.highlight, color, colors.actionText];
   return (
@@ -47,6 +48,7 @@ export function ConfettiBurst({ color }: { color: string }) {
           key={index}
           index={index}
           color={palette[index % palette.length]}
+          radiusY={height / 2}
           progress={progress}
         />
       ))}

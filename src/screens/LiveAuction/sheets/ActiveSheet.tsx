@@ -8,6 +8,7 @@ import { ParticipantsSheet } from '../../../components/HostTools/ParticipantsShe
 import { ReofferSheet } from '../../../components/HostTools/ReofferSheet';
 import { SaleSheet } from '../../../components/HostTools/SaleSheet';
 import { useHostAction } from '../../../hooks/useHostAction';
+import { enqueueOp } from '../../../store/actions/enqueueOps';
 import { openLot } from '../../../store/actions/liveActions';
 import { ChangeTeamSheet } from './ChangeTeamSheet';
 import { FinishSheet } from './FinishSheet';
@@ -28,6 +29,7 @@ export function ActiveSheet({ auction, sheet, onOpenSheet, onClose }: ActiveShee
   const commonProps = { auction, onClose };
 
   function openPickedLot(lot: Lot) {
+    if (auction.status === 'paused') runHostAction(enqueueOp(auction.id, { type: 'resume' }));
     if (runHostAction(openLot(auction.id, lot))) onClose();
   }
 

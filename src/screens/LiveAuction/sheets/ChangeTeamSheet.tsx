@@ -3,7 +3,7 @@ import type { Auction } from '../../../../domain/schemas/auction';
 import type { Team } from '../../../../domain/schemas/team';
 import { enqueueFailureToast } from '../../../components/Feedback/requestToasts';
 import { enqueueToast } from '../../../components/Feedback/toasts';
-import { describeBuyer } from '../../../components/HostTools/BuyerPickerSheet';
+import { describeBuyer } from '../../../components/HostTools/rowText';
 import { useChangeTeamMutation } from '../../../store/api/membershipApi';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectTeams } from '../../../store/selectors/auctionSelectors';

@@ -6,16 +6,16 @@ import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import { FORMAT_WORDING } from '../../../../domain/wording';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
+import { FigureRow } from '../../../components/HostTools/FigureRow';
 import { Card } from '../../../components/Layout/Card';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { SheetList } from '../../../components/Sheet/SheetList';
 import { useLots } from '../../../hooks/useLots';
 import { useAppSelector } from '../../../store/hooks';
-import { LiveLotRow } from '../details/DetailRow';
+import { LiveLotRow } from '../details/LiveLotRow';
 import { ListPlaceholder } from '../details/ListPlaceholder';
 import { selectTeam } from '../liveSelectors';
-import { FigureRow } from '../stage/FigureRow';
-import { describeBidLimit } from '../teams/teamText';
+import { describeBidLimit, describeOwner } from '../teams/teamText';
 import type { OpenSheet } from './liveSheet';
 
 /** A larger squad fills the screen and is virtualised. */
@@ -62,23 +62,21 @@ export function SquadSheet({ auction, teamId, onOpenSheet, onClose }: SquadSheet
   return (
     <Sheet
       title={team.name}
-      subtitle={`${team.ownerName ?? 'No owner'} · ${describeBidLimit(auction, team)}`}
+      subtitle={`${describeOwner(team)} · ${describeBidLimit(auction, team)}`}
       isFullHeight={isLongList}
       onClose={onClose}
     >
-      <Card className="flex-row items-center gap-4 px-4 py-3">
-        <TeamShield team={team} size={48} />
-        <View className="flex-1">
-          <FigureRow
-            figures={[
-              {
-                label: 'Budget left',
-                value: formatAuctionAmount(getRemainingBudget(team), auction.unit),
-              },
-              { label: 'Squad', value: `${team.squadCount} of ${team.maxSquad}` },
-            ]}
-          />
-        </View>
+      <Card className="px-4 py-3">
+        <FigureRow
+          artwork={<TeamShield team={team} size={48} />}
+          figures={[
+            {
+              label: 'Budget left',
+              value: formatAuctionAmount(getRemainingBudget(team), auction.unit),
+            },
+            { label: 'Squad', value: `${team.squadCount} of ${team.maxSquad}` },
+          ]}
+        />
       </Card>
       {renderSquad(team.squadCount)}
     </Sheet>

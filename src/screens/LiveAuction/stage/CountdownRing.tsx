@@ -55,6 +55,12 @@ function getArcColor(seconds: number, isPaused: boolean): string {
   return seconds * 1000 <= FINAL_COUNTDOWN_MS ? colors.danger : colors.actionText;
 }
 
+/** The fraction of the ring's size at which "45", "4:05" or "14:05" fits inside it. */
+function getFontSizeRatio(text: string, isPaused: boolean): number {
+  if (text.length > 4) return 0.25;
+  return text.length > 2 || isPaused ? 0.3 : 0.46;
+}
+
 /** Renders nothing with manual close. */
 export function CountdownRing({ auction, size }: { auction: Auction; size: number }) {
   const seconds = useClockValue(auction.lotEndsAt, (_lotEndsAt, now) =>
@@ -65,7 +71,7 @@ export function CountdownRing({ auction, size }: { auction: Auction; size: numbe
 
   const isPaused = auction.status === 'paused';
   const text = formatCountdown(seconds);
-  const fontSize = size * (text.length > 2 || isPaused ? 0.3 : 0.46);
+  const fontSize = size * getFontSizeRatio(text, isPaused);
   return (
     <View
       accessible

@@ -8,7 +8,7 @@ import type { Lot } from '../../../../domain/schemas/lot';
 import { LotAvatar } from '../../../components/Artwork/LotAvatar';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
 import { SpotlightCard } from '../../../components/Layout/Card';
-import { AppText, type TextVariant } from '../../../components/Text/AppText';
+import { AppText } from '../../../components/Text/AppText';
 import { Badge } from '../../../components/Text/Badge';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectLeadingTeam } from '../liveSelectors';
@@ -19,17 +19,13 @@ import { describeLeader } from '../teams/teamText';
 import { useStageSizes } from '../useStageSizes';
 import { CountdownCall } from './CountdownCall';
 import { CountdownRing } from './CountdownRing';
+import { getTitleVariant } from './titleVariant';
 
 const FADE_AFTER_DRAW = FadeIn.delay(DRAW_DURATION_MS).duration(100);
 
 interface LotCardProps {
   auction: Auction;
   lot: Lot;
-}
-
-export function getTitleVariant(title: string): TextVariant {
-  if (title.length <= 13) return 'displayLarge';
-  return title.length <= 28 ? 'displayMedium' : 'displaySmall';
 }
 
 function LotSummary({ auction, lot }: LotCardProps) {

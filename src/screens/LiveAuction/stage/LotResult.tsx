@@ -6,7 +6,7 @@ import type { Lot } from '../../../../domain/schemas/lot';
 import type { Team } from '../../../../domain/schemas/team';
 import { LotAvatar } from '../../../components/Artwork/LotAvatar';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
-import { describeBuyer } from '../../../components/HostTools/BuyerPickerSheet';
+import { describeBuyer } from '../../../components/HostTools/rowText';
 import { AppText } from '../../../components/Text/AppText';
 import { Badge } from '../../../components/Text/Badge';
 import { useAuctionSelector } from '../../../store/hooks';
@@ -17,7 +17,7 @@ import { ConfettiBurst } from '../motion/ConfettiBurst';
 import { FittedAmount } from '../motion/FittedAmount';
 import { ResultStamp } from '../motion/ResultStamp';
 import { useStageSizes } from '../useStageSizes';
-import { getTitleVariant } from './LotCard';
+import { getTitleVariant } from './titleVariant';
 
 interface LotResultProps {
   auction: Auction;
@@ -37,7 +37,7 @@ function SaleSummary({ auction, lot, buyer }: LotResultProps & { buyer: Team }) 
         isCentered
       />
       <View
-        className="mt-1 max-w-full flex-row items-center gap-3 rounded-card border bg-surface px-4 py-3"
+        className="mt-2.5 max-w-full flex-row items-center gap-3 rounded-card border bg-surface px-4 py-3"
         style={{ borderColor: getTeamColor(buyer.colorIndex) }}
       >
         <TeamShield team={buyer} size={42} />
@@ -71,7 +71,9 @@ export function LotResult({ auction, lot }: LotResultProps) {
       style={{ paddingTop: sizes.padding }}
     >
       <View className="w-full items-center">
-        {buyer && <ConfettiBurst color={getTeamColor(buyer.colorIndex)} />}
+        {buyer && (
+          <ConfettiBurst color={getTeamColor(buyer.colorIndex)} height={sizes.resultAvatar} />
+        )}
         <LotAvatar lot={lot} size={sizes.resultAvatar} />
         <View style={{ marginTop: -sizes.resultAvatar * 0.18 }}>
           <ResultStamp isSold={lot.status === 'sold'} fontSize={sizes.stamp} />

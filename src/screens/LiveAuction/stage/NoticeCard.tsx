@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { VioletTile } from '../../../components/Artwork/VioletTile';
 import type { IconComponent } from '../../../components/Button/ActionButton';
+import { FigureRow } from '../../../components/HostTools/FigureRow';
 import { Divider, SpotlightCard } from '../../../components/Layout/Card';
 import { AppText } from '../../../components/Text/AppText';
 import { colors } from '../../../theme/tokens';
 import { useStageSizes } from '../useStageSizes';
-import { FigureRow } from './FigureRow';
 import type { Notice } from './notices';
 
 /** Stands where the lot card would, while there is no lot or result to show. */

@@ -4,8 +4,9 @@ import { getLotCount } from '../../../../domain/auctionState';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Team } from '../../../../domain/schemas/team';
 import { FORMAT_WORDING } from '../../../../domain/wording';
+import type { Figure } from '../../../components/HostTools/FigureRow';
+import { describeBidTimer } from '../../../components/HostTools/rowText';
 import { formatStartTime } from '../../../components/Text/dateFormat';
-import type { Figure } from './FigureRow';
 
 export interface Notice {
   title: string;
@@ -25,13 +26,15 @@ export function getLobbyNotice(
   { isHost, timeToStart, now }: LobbyContext,
 ): Notice {
   const { scheduledAt, claimedTeamCount, teamCount } = auction;
+  const { capitalizedLotNoun } = FORMAT_WORDING[auction.format];
+  const lotCount = getLotCount(auction);
   const figures = [
     { label: 'Joined', value: `${claimedTeamCount} of ${teamCount}` },
     {
-      label: `${FORMAT_WORDING[auction.format].capitalizedLotNoun}s`,
-      value: formatInteger(getLotCount(auction)),
+      label: lotCount === 1 ? capitalizedLotNoun : `${capitalizedLotNoun}s`,
+      value: formatInteger(lotCount),
     },
-    { label: 'Bid timer', value: auction.isManualClose ? 'None' : `${auction.timerSec} s` },
+    { label: 'Bid timer', value: describeBidTimer(auction) },
   ];
   if (scheduledAt !== null && timeToStart !== null) {
     const hostText = isHost ? 'It starts when you tap Start' : `Hosted by ${auction.hostName}`;

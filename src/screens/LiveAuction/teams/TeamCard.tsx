@@ -11,6 +11,7 @@ import { ProgressBar } from '../../../components/Feedback/ProgressBar';
 import { AppText } from '../../../components/Text/AppText';
 import { applyOpacity, colors, getTeamColor } from '../../../theme/tokens';
 import type { OpenSheet } from '../sheets/liveSheet';
+import { describeOwner } from './teamText';
 
 interface TeamCardProps {
   team: Team;
@@ -78,7 +79,7 @@ export const TeamCard = memo(function TeamCardView({
               numberOfLines={1}
               className="shrink"
             >
-              {isOwn ? 'You' : (team.ownerName ?? 'No owner')}
+              {isOwn ? 'You' : describeOwner(team)}
             </AppText>
           </View>
         </View>

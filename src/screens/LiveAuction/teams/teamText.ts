@@ -16,3 +16,13 @@ export function describeBidLimit(auction: Auction, team: Team): string {
 export function describeLeader({ topBid }: Auction, leadingTeam: Team | undefined): string {
   return leadingTeam?.name ?? (topBid ? 'Confirming…' : 'No bids yet');
 }
+
+/** A placeholder team has its owner's name, which is not repeated. */
+export function describeOwner({ name, ownerName }: Team): string {
+  return ownerName === name ? 'Joined' : (ownerName ?? 'No owner');
+}
+
+/** Drops a leading "Team" or "The", which would be all that a narrow button shows. */
+export function shortenTeamName(name: string): string {
+  return name.replace(/^(team|the) /i, '');
+}

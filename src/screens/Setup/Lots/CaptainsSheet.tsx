@@ -15,6 +15,7 @@ import { SpotlightCard } from '../../../components/Layout/Card';
 import { ListRow } from '../../../components/Layout/ListRow';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { AppText } from '../../../components/Text/AppText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectPendingLots } from '../../../store/selectors/auctionSelectors';
 import { colors } from '../../../theme/tokens';
@@ -41,13 +42,7 @@ function RoundStatus({ auction, round }: { auction: Auction; round: PickRound })
   }
   return (
     <View className="-my-3 -mr-3 flex-row items-center">
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        tone="textSubtle"
-        numberOfLines={2}
-        className="flex-1 text-left"
-      >
+      <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="flex-1 text-left">
         {previousTeam
           ? `${previousTeam.name}: ${round.picks.at(-1)?.label ?? 'skipped'}`
           : 'Free for each team'}
@@ -77,6 +72,7 @@ export function CaptainsSheet({ auction, onClose }: { auction: Auction; onClose(
   const pendingLots = useAuctionSelector(selectPendingLots, auction.id);
   const round = usePickRound(auction.id, onClose);
   const { currentTeam, pickNoun } = round;
+  useAnnouncement(currentTeam && `Pick a ${pickNoun} for ${currentTeam.name}`);
 
   if (!currentTeam || pendingLots.length === 0) {
     return (
@@ -91,7 +87,7 @@ export function CaptainsSheet({ auction, onClose }: { auction: Auction; onClose(
   }
   return (
     <Sheet title={`Pick ${pickNoun}s`} isFullHeight onClose={onClose}>
-      <SpotlightCard aria-live="polite" className="px-4 py-1">
+      <SpotlightCard className="px-4 py-1">
         <ListRow
           title={currentTeam.name}
           subtitle={`Tap its ${pickNoun} · ${round.picks.length + 1} of ${round.teams.length}`}

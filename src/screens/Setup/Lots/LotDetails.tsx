@@ -12,15 +12,15 @@ import { FORMAT_WORDING } from '../../../../domain/wording';
 import { LotAvatar } from '../../../components/Artwork/LotAvatar';
 import { enqueueToast } from '../../../components/Feedback/toasts';
 import { ConfirmOpSheet } from '../../../components/HostTools/ConfirmOpSheet';
+import { FigureRow } from '../../../components/HostTools/FigureRow';
 import { LotFormSheet } from '../../../components/HostTools/LotFormSheet';
+import { describeLot } from '../../../components/HostTools/rowText';
 import { SaleSheet } from '../../../components/HostTools/SaleSheet';
 import { RowGroup } from '../../../components/Layout/Card';
 import { ListRow } from '../../../components/Layout/ListRow';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectTeamsById } from '../../../store/selectors/auctionSelectors';
-import { FigureRow } from '../FigureRow';
-import { DetailPane, useDetailSheet } from '../SplitView';
-import { describeLot } from './describeLot';
+import { DetailPane, useDetailSheet } from '../DetailPane';
 import { useLotOrder } from './useLotOrder';
 
 const DELETION_BLOCKERS: Partial<Record<LotStatus, string>> = {

@@ -1,17 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useState } from 'react';
 import { Pressable } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import type { Auction } from '../../../../domain/schemas/auction';
 import type { Lot } from '../../../../domain/schemas/lot';
 import { LotRow } from '../../../components/Auction/LotRow';
+import { describeLot } from '../../../components/HostTools/rowText';
 import { CardRow } from '../../../components/Layout/CardRow';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectTeamsById } from '../../../store/selectors/auctionSelectors';
 import { colors } from '../../../theme/tokens';
 import { SelectionHighlight } from '../SplitView';
-import { describeLot } from './describeLot';
 
 /** In screen heights. Each mounted row has animated values, so the default of 21 is costly. */
 const RENDER_WINDOW_SIZE = 5;
@@ -56,6 +58,8 @@ export function LotList({
   onSelect,
 }: LotListProps) {
   const teamsById = useAuctionSelector(selectTeamsById, auction.id);
+  // The default gesture activates in every direction, which takes iOS's swipe back.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   const lastIndex = lots.length - 1;
 
   const renderLot = ({ item: lot, index }: { item: Lot; index: number }) => (
@@ -92,6 +96,7 @@ export function LotList({
     <ReorderableList
       {...listProps}
       windowSize={RENDER_WINDOW_SIZE}
+      panGesture={panGesture}
       onReorder={({ from, to }) => onMove(from, to)}
     />
   );

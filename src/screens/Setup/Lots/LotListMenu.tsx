@@ -2,6 +2,8 @@ import { shuffle } from 'es-toolkit';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { sortLotsByPrice, sortLotsByRole } from '../../../../domain/lotSorting';
@@ -10,15 +12,17 @@ import { FORMAT_WORDING, formatCount } from '../../../../domain/wording';
 import { IconButton } from '../../../components/Button/IconButton';
 import { ConfirmOpSheet } from '../../../components/HostTools/ConfirmOpSheet';
 import { MenuSheet, type MenuItem } from '../../../components/Sheet/MenuSheet';
+import { BasePriceSheet } from './BasePriceSheet';
 import { useLotOrder } from './useLotOrder';
 
 /** The actions on the whole list. A number draft is drawn at random, so it has no order to change. */
 export function LotListMenu({ auction }: { auction: Auction }) {
   const { lots, rearrangeLots } = useLotOrder(auction.id);
-  const [sheet, setSheet] = useState<'menu' | 'deleteAll' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'basePrice' | 'deleteAll' | null>(null);
   const closeSheet = () => setSheet(null);
   const { lotNoun } = FORMAT_WORDING[auction.format];
   const hasOrder = auction.format !== 'number';
+  const isPoolEmpty = auction.lotCounts.pending === 0;
   const deletableLots = lots.filter(lot => lot.status === 'pending' || lot.status === 'unsold');
   const deletableCountText = formatCount(deletableLots.length, lotNoun);
   const retentionNote =
@@ -37,6 +41,13 @@ export function LotListMenu({ auction }: { auction: Auction }) {
       onPress: () => rearrangeLots(sortLotsByPrice, 'Sorted'),
     },
   ];
+  const basePriceItem: MenuItem = {
+    icon: Tag,
+    title: 'Set one base price',
+    subtitle: isPoolEmpty ? 'The pool is empty' : undefined,
+    isDisabled: isPoolEmpty,
+    onPress: () => setSheet('basePrice'),
+  };
   const deleteItem: MenuItem = {
     icon: Trash2,
     title: `Delete all ${lotNoun}s`,
@@ -48,21 +59,18 @@ export function LotListMenu({ auction }: { auction: Auction }) {
 
   return (
     <>
-      <IconButton
-        icon={hasOrder ? Shuffle : Trash2}
-        label="List options"
-        onPress={() => setSheet('menu')}
-      />
+      <IconButton icon={SlidersHorizontal} label="List options" onPress={() => setSheet('menu')} />
       {sheet === 'menu' && (
         <MenuSheet
           title={formatCount(lots.length, lotNoun)}
           subtitle={
             hasOrder ? 'Shuffle and then sort for a random order within each group.' : undefined
           }
-          items={hasOrder ? [...orderItems, deleteItem] : [deleteItem]}
+          items={[...(hasOrder ? orderItems : []), basePriceItem, deleteItem]}
           onClose={closeSheet}
         />
       )}
+      {sheet === 'basePrice' && <BasePriceSheet auction={auction} onClose={closeSheet} />}
       {sheet === 'deleteAll' && (
         <ConfirmOpSheet
           auctionId={auction.id}

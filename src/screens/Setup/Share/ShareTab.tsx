@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import Cast from 'lucide-react-native/icons/cast';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Tv from 'lucide-react-native/icons/tv-minimal';
 import { useState } from 'react';
 import type { Auction } from '../../../../domain/schemas/auction';
 import { RowGroup } from '../../../components/Layout/Card';
@@ -23,7 +23,7 @@ export function ShareTab({ auction }: { auction: Auction }) {
         <JoinCodeCard auction={auction} />
         <RowGroup>
           <ListRow
-            icon={Tv}
+            icon={Cast}
             title="Big screen"
             subtitle="Show it on a TV or projector"
             onPress={() => navigation.navigate('Cast', { auctionId: auction.id })}

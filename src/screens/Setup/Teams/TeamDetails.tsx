@@ -13,6 +13,7 @@ import { FORMAT_WORDING } from '../../../../domain/wording';
 import { TeamShield } from '../../../components/Artwork/TeamShield';
 import { LotRow } from '../../../components/Auction/LotRow';
 import { ConfirmOpSheet } from '../../../components/HostTools/ConfirmOpSheet';
+import { FigureRow } from '../../../components/HostTools/FigureRow';
 import { ReleaseTeamSheet } from '../../../components/HostTools/ReleaseTeamSheet';
 import { SaleSheet } from '../../../components/HostTools/SaleSheet';
 import { TeamFormSheet } from '../../../components/HostTools/TeamFormSheet';
@@ -22,8 +23,7 @@ import { useHostAction } from '../../../hooks/useHostAction';
 import { enqueueOp } from '../../../store/actions/enqueueOps';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectLots, selectOwnTeam } from '../../../store/selectors/auctionSelectors';
-import { FigureRow } from '../FigureRow';
-import { DetailPane, useDetailSheet } from '../SplitView';
+import { DetailPane, useDetailSheet } from '../DetailPane';
 import { describeOwner } from './TeamRow';
 
 type TeamSheet = { kind: 'edit' | 'release' | 'remove' } | { kind: 'sale'; lot: Lot };

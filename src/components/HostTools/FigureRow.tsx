@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/Text/AppText';
+import { AppText } from '../Text/AppText';
+
+export interface Figure {
+  label: string;
+  value: string;
+}
 
 interface FigureRowProps {
   artwork?: ReactNode;
-  figures: { label: string; value: string }[];
+  figures: Figure[];
 }
 
 export function FigureRow({ artwork, figures }: FigureRowProps) {
@@ -14,11 +19,9 @@ export function FigureRow({ artwork, figures }: FigureRowProps) {
       <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-2">
         {figures.map(({ label, value }) => (
           <View key={label} accessible aria-label={`${label}: ${value}`} className="grow">
+            <AppText variant="displayMedium">{value}</AppText>
             <AppText variant="label" tone="textSubtle">
               {label}
-            </AppText>
-            <AppText variant="displayMedium" tone="highlight">
-              {value}
             </AppText>
           </View>
         ))}
