@@ -103,3 +103,26 @@ test("takes the team from its owner's participant document on release", async ()
     teamId: null,
   });
 });
+
+test('stores a name with an unpaired surrogate, which has no UTF-8 encoding', async () => {
+  const { auctionId } = await seedAuction({ host });
+
+  await submitOps(host, auctionId, [
+    { type: 'updateTeam', teamId: 'team-1', changes: { name: 'Lions 🦁\uD83E' } },
+  ]);
+
+  expect(await readDocument(`auctions/${auctionId}/teams/team-1`)).toMatchObject({
+    name: 'Lions 🦁\uFFFD',
+  });
+});
+
+test.each(['__proto__', 'a.b/c`d\\e[*]~', '\u0000', '🏏'.repeat(40)])(
+  'renames a listed auction to %j, whose substrings become field names',
+  async name => {
+    const { auctionId } = await seedAuction({ host, settings: { visibility: 'listed' } });
+
+    await submitOps(host, auctionId, [{ type: 'updateSettings', changes: { name } }]);
+
+    expect(await readDocument(`listings/${auctionId}`)).toMatchObject({ name });
+  },
+);

@@ -63,8 +63,10 @@ test.each([
   ["another auction's id", { auctionId: 'auction-2' }],
 ])('a bid with %s is denied', (_description, fields) => assertFails(createBidAs('bidder', fields)));
 
-test('a bid whose id is not a generated id is denied', () =>
-  assertFails(createBidAs('bidder', {}, 'auctions/auction-1/bids/constructor')));
+test.each(['constructor', 'propertyIsEnumerable', 'twenty characters id'])(
+  'a bid with the id %j, which the server cannot parse, is denied',
+  bidId => assertFails(createBidAs('bidder', {}, `auctions/auction-1/bids/${bidId}`)),
+);
 
 test("a bidder cannot change their bid's state", async () => {
   await createBidAs('bidder');

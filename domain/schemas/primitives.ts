@@ -12,8 +12,16 @@ export const timestampSchema = z.int().nonnegative().max(Date.UTC(9999, 0));
 
 export const countSchema = z.int().nonnegative();
 
+const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** An unpaired surrogate has no UTF-8 encoding, so Firestore would refuse the whole commit. */
+function replaceUnpairedSurrogates(text: string): string {
+  return text.replace(SURROGATE_PATTERN, match => (match.length === 2 ? match : '\uFFFD'));
+}
+
 export const nameSchema = z
   .string()
+  .overwrite(replaceUnpairedSurrogates)
   .trim()
   .min(1, 'Enter a name')
   .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
