@@ -17,6 +17,7 @@ export function copyTeamsAndLots(source: AuctionState, target: AuctionState): Au
     sortByOrder(source.lots).map(lot => ({
       ...lotDetailsSchema.parse(lot),
       id: lot.id,
+      basePrice: lot.originalBasePrice ?? lot.basePrice,
       imageId: lot.imageId,
     })),
   );

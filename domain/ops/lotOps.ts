@@ -20,6 +20,7 @@ export function appendLots(draft: AuctionDraft, newLots: NewLot[]): void {
       order: auction.maxLotOrder + (index + 1) * LOT_ORDER_GAP,
       status: 'pending',
       round: 1,
+      originalBasePrice: null,
       soldToTeamId: null,
       soldPrice: null,
       closedAt: null,
@@ -44,10 +45,9 @@ export const updateLot: OpHandler<'updateLot'> = (draft, { lotId, changes }) => 
   const lot = draft.state.lots[lotId];
   if (!lot) return createRefusal('lot not found');
   const updatedLot = { ...lot, ...changes };
-  if (lot.status === 'open' && updatedLot.basePrice !== lot.basePrice) {
-    return createRefusal('lot is open');
-  }
-  draft.setLots([updatedLot]);
+  const isRepriced = updatedLot.basePrice !== lot.basePrice;
+  if (isRepriced && lot.status === 'open') return createRefusal('lot is open');
+  draft.setLots([isRepriced ? { ...updatedLot, originalBasePrice: null } : updatedLot]);
   return SUCCESS;
 };
 
@@ -82,6 +82,7 @@ export const reofferLots: OpHandler<'reofferLots'> = (draft, { lotIds, maxBasePr
     unsoldLots.map((lot, index) => ({
       ...lot,
       basePrice: Math.min(lot.basePrice, maxBasePrice ?? lot.basePrice),
+      originalBasePrice: lot.originalBasePrice ?? lot.basePrice,
       order: draft.auction.maxLotOrder + (index + 1) * LOT_ORDER_GAP,
     })),
   );

@@ -23,7 +23,7 @@ export const castTeamSchema = teamSchema.pick({
 });
 export type CastTeam = z.infer<typeof castTeamSchema>;
 
-const castLotSchema = lotSchema.omit({ auctionId: true, order: true });
+const castLotSchema = lotSchema.omit({ auctionId: true, order: true, originalBasePrice: true });
 export type CastLot = z.infer<typeof castLotSchema>;
 
 /** The part of the view that derives from the auction document. Parsing drops every other field. */

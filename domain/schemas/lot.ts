@@ -19,6 +19,8 @@ export const lotSchema = lotDetailsSchema.extend({
   status: z.enum(['pending', 'open', 'sold', 'unsold']),
   /** Incremented when the lot returns to the pool. Bids of earlier rounds do not count. */
   round: z.int().positive(),
+  /** The base price before a further round lowered it, which a duplicate of the auction gets. */
+  originalBasePrice: amountSchema.nullable().default(null),
   soldToTeamId: idSchema.nullable(),
   soldPrice: amountSchema.nullable(),
   closedAt: timestampSchema.nullable(),
