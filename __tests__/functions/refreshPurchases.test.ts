@@ -1,20 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import '../support/adminEnvironment';
 import * as logger from 'firebase-functions/logger';
-import { getEmulatorAddress } from '../../dev/emulators/emulatorAddress';
+import {
+  claimPurchase,
+  loadDuePurchases,
+  releasePurchases,
+} from '../../functions/src/billing/purchases';
+import { refreshDuePurchases } from '../../functions/src/billing/refreshPurchases';
+import { firestore, getUserReference, loadUser } from '../../functions/src/database';
 
 jest.mock('firebase-functions/logger');
-
-// The handlers run in this process, on a project of their own, because a refresh reads every
-// purchase. The Admin SDK reads these variables when `database` is loaded.
-const { host, ports } = getEmulatorAddress();
-Object.assign(process.env, {
-  FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
-  GCLOUD_PROJECT: `demo-billing-${randomUUID().slice(0, 8)}`,
-  METADATA_SERVER_DETECTION: 'none',
-});
-const { claimPurchase, releasePurchases } = require('../../functions/src/billing/purchases');
-const { refreshDuePurchases } = require('../../functions/src/billing/refreshPurchases');
-const { firestore, getUserReference, loadUser } = require('../../functions/src/database');
 
 const HOUR_MS = 60 * 60_000;
 const PURCHASED_AT = Date.UTC(2027, 0, 8);
@@ -85,18 +79,44 @@ test('the store is not asked about a purchase that is not due', async () => {
   expect(fetchSubscription).not.toHaveBeenCalled();
 });
 
-test('a failed store request is logged, keeps its plan and does not stop the run', async () => {
-  await claimSubscription('marcus', { subscriptionId: 'second' });
+describe('a failed store request', () => {
   async function fetchSubscription({ token }) {
     if (token === 'neha') throw new Error('store unavailable');
     return { ...SUBSCRIPTION, tier: 'premium' };
   }
 
-  await refreshDuePurchases({ fetchSubscription }, EXPIRES_AT);
+  beforeEach(() => claimSubscription('marcus', { subscriptionId: 'second' }));
 
-  expect(logger.error).toHaveBeenCalledWith(expect.stringContaining('store unavailable'));
-  expect(await loadUser('neha')).toMatchObject({ plan: 'pro' });
-  expect(await loadUser('marcus')).toMatchObject({ plan: 'premium' });
+  test('is logged', async () => {
+    jest.mocked(logger.error).mockClear();
+
+    await refreshDuePurchases({ fetchSubscription }, EXPIRES_AT);
+
+    expect(logger.error).toHaveBeenCalledWith(expect.stringContaining('store unavailable'));
+  });
+
+  test('keeps the plan', async () => {
+    await refreshDuePurchases({ fetchSubscription }, EXPIRES_AT);
+
+    expect(await loadUser('neha')).toMatchObject({ plan: 'pro' });
+  });
+
+  test('does not stop the run', async () => {
+    await refreshDuePurchases({ fetchSubscription }, EXPIRES_AT);
+
+    expect(await loadUser('marcus')).toMatchObject({ plan: 'premium' });
+  });
+
+  test('leaves its purchase due, after the other due purchases', async () => {
+    const now = EXPIRES_AT + HOUR_MS;
+
+    await refreshDuePurchases({ fetchSubscription }, now);
+
+    expect(await loadDuePurchases(now, 2)).toMatchObject([
+      { userId: 'marcus' },
+      { userId: 'neha' },
+    ]);
+  });
 });
 
 test('a refresh does not recreate a user who is deleted while it runs', async () => {

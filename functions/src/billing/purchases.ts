@@ -93,6 +93,14 @@ export function updatePurchase(
   });
 }
 
+/** Keeps the purchase due, but after every purchase that was due before `now`. */
+export function postponePurchaseCheck(purchaseId: string, now: number): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const snapshot = await transaction.get(purchases.doc(purchaseId));
+    if (snapshot.exists) transaction.update(snapshot.ref, { nextCheckAt: now });
+  });
+}
+
 /** The purchases whose check is the most overdue. */
 export async function loadDuePurchases(now: number, maxCount: number): Promise<Purchase[]> {
   const query = purchases.where('nextCheckAt', '<=', now).orderBy('nextCheckAt').limit(maxCount);

@@ -1,7 +1,12 @@
 import { chunk } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { loadDuePurchases, updatePurchase, type Purchase } from './purchases';
+import {
+  loadDuePurchases,
+  postponePurchaseCheck,
+  updatePurchase,
+  type Purchase,
+} from './purchases';
 import type { PurchaseVerifier } from './purchaseVerifier';
 
 const MAX_PURCHASES_PER_RUN = 2000;
@@ -14,8 +19,9 @@ export async function refreshDuePurchases(verifier: PurchaseVerifier, now: numbe
       const subscription = await verifier.fetchSubscription({ store, token });
       await updatePurchase(id, subscription ?? { status: 'inactive' }, now);
     } catch (error) {
-      // The purchase stays due, so the next run tries it again.
       logger.error(`refresh failed: purchaseId=${id}, store=${store}, error=${error}`);
+      // Purchases that always fail would otherwise be the most overdue, and fill every run.
+      await postponePurchaseCheck(id, now);
     }
   }
 
