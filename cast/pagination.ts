@@ -29,7 +29,7 @@ function getMaxRowCount(saleCount: number): number {
   return saleCount <= 6 ? 2 : 1;
 }
 
-/** Lays out the final squads, each with its dearest purchase first, as pages of equal grids. */
+/** Lays out the final squads, each in descending order of price, as pages of equal grids. */
 export function paginateSquads(teams: CastTeam[], sales: CastSale[]) {
   const salesByTeamId = groupBy(orderBy(sales, ['soldPrice'], ['desc']), sale => sale.soldToTeamId);
   const parts = teams.flatMap<SquadPart>(team =>

@@ -27,7 +27,7 @@ export function getMinBid(auction: Auction): number {
 }
 
 /** The amount that `team` must keep to fill its squad after winning one more lot. */
-export function getReservation(auction: Auction, team: Team): number {
+function getReservation(auction: Auction, team: Team): number {
   const reservedSlotCount = (team.minSquad ?? team.maxSquad) - team.squadCount - 1;
   return Math.max(0, reservedSlotCount) * auction.minPendingBasePrice;
 }

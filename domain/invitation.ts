@@ -15,7 +15,7 @@ export function formatJoinCode(code: string): string {
   return `${code.slice(0, JOIN_CODE_LENGTH / 2)} ${code.slice(JOIN_CODE_LENGTH / 2)}`;
 }
 
-export function getInvitationLink(code: string): string {
+function getInvitationLink(code: string): string {
   return LINK_PREFIX + code;
 }
 

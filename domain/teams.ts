@@ -4,7 +4,7 @@ import { TEAM_COLORS } from './palette';
 import { createRefusal, SUCCESS } from './result';
 import type { Team, TeamSettings } from './schemas/team';
 
-export function getLeastUsedColorIndex(teams: readonly Team[]): number {
+function getLeastUsedColorIndex(teams: readonly Team[]): number {
   const countUses = (colorIndex: number) =>
     teams.filter(team => team.colorIndex === colorIndex).length;
   return minBy(range(TEAM_COLORS.length), countUses) ?? 0;

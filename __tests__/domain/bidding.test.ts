@@ -145,6 +145,15 @@ describe('validateBid', () => {
 
     expect(validateBid(state, buildBid({ amount: 400 })).reason).toBe('insufficient budget');
   });
+
+  test('reports being outbid before being below the base price', () => {
+    const state = buildOpenState({
+      lots: [{ basePrice: 100 }],
+      bids: [{ teamId: 'team-2', amount: 100 }],
+    });
+
+    expect(validateBid(state, buildBid({ amount: 90 })).reason).toBe('outbid');
+  });
 });
 
 describe('decideBids', () => {

@@ -78,28 +78,36 @@ describe('duplicateAuction', () => {
     });
   }
 
-  test('copies teams and lots into a draft without owners or sales', async () => {
-    const { auctionId } = await seedAuction({
-      host,
-      status: 'completed',
-      teams: [{ owner: await seedUser() }, {}],
-      lots: [{ result: { teamId: 'team-1', price: 300 } }],
+  describe('of a completed auction', () => {
+    beforeEach(async () => {
+      const { auctionId } = await seedAuction({
+        host,
+        status: 'completed',
+        teams: [{ owner: await seedUser() }, {}],
+        lots: [{ result: { teamId: 'team-1', price: 300 } }],
+      });
+      await duplicateAuction(host, auctionId);
     });
 
-    await duplicateAuction(host, auctionId);
+    test('creates a draft with the new name', async () => {
+      expect(await readDocument(`auctions/${newAuctionId}`)).toMatchObject({
+        name: 'Next season',
+        status: 'draft',
+      });
+    });
 
-    expect(await readDocument(`auctions/${newAuctionId}`)).toMatchObject({
-      name: 'Next season',
-      status: 'draft',
-      teamCount: 2,
+    test('copies the teams without their owners or spending', async () => {
+      expect(await readCollection(`auctions/${newAuctionId}/teams`)).toMatchObject([
+        { id: 'team-1', spent: 0, ownerUserId: null },
+        { id: 'team-2', spent: 0, ownerUserId: null },
+      ]);
     });
-    expect(await readDocument(`auctions/${newAuctionId}/teams/team-1`)).toMatchObject({
-      spent: 0,
-      ownerUserId: null,
+
+    test('copies a sold lot as pending', async () => {
+      expect(await readCollection(`auctions/${newAuctionId}/lots`)).toMatchObject([
+        { status: 'pending', soldPrice: null },
+      ]);
     });
-    expect(await readCollection(`auctions/${newAuctionId}/lots`)).toMatchObject([
-      { status: 'pending', soldPrice: null },
-    ]);
   });
 
   test('refuses more teams than the current plan allows', async () => {

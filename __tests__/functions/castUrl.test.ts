@@ -100,6 +100,13 @@ describe('the view', () => {
     expect(Object.keys((await readView(token)).teams).sort()).toEqual(['team-1', 'team-2']);
   });
 
+  test('never holds the join code', async () => {
+    const { auctionId, token } = await seedCastAuction({ openLotId: 'lot-1' });
+    const { code } = await readDocument(`auctions/${auctionId}/private/access`);
+
+    expect(JSON.stringify(await readView(token))).not.toContain(`"${code}"`);
+  });
+
   test('loses a removed team and keeps the others', async () => {
     const { token, submitOps } = await seedCastAuction({ teams: [{}, {}, {}] });
 

@@ -146,6 +146,20 @@ describe('changeTeam', () => {
   });
 });
 
+test.each(['spectateAuction', 'changeTeam'])(
+  '%s refuses the 61st membership change in a window',
+  async name => {
+    const { auctionId } = await seedAuction({ teams: [{ owner: user }, {}] });
+    const input = { auctionId, teamId: 'team-2' };
+    await mergeDocument(`rateLimits/${user.id}`, {
+      membershipChange: { startedAt: Date.now(), requestCount: 59 },
+    });
+    await callFunction(user, name, input);
+
+    await expectRefusal(callFunction(user, name, input), 'rate limited');
+  },
+);
+
 test('leaveAuction removes the participant', async () => {
   const { auctionId } = await seedAuction({ teams: [{ owner: user }, {}] });
 

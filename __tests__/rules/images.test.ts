@@ -33,8 +33,12 @@ test('a participant cannot list the images', async () => {
   await assertFails(getDocs(collection(getFirestoreAs('spectator'), IMAGES_PATH)));
 });
 
-test.each(['host', 'spectator'])('the %s cannot write an image directly', async userId => {
-  await assertFails(setDoc(getImageAs(userId, 'image-2'), { data: 'BBBB' }));
-  await assertFails(updateDoc(getImageAs(userId), { data: 'BBBB' }));
-  await assertFails(deleteDoc(getImageAs(userId)));
+describe.each(['host', 'spectator'])('the %s', userId => {
+  test('cannot create an image', () =>
+    assertFails(setDoc(getImageAs(userId, 'image-2'), { data: 'BBBB' })));
+
+  test('cannot update an image', () =>
+    assertFails(updateDoc(getImageAs(userId), { data: 'BBBB' })));
+
+  test('cannot delete an image', () => assertFails(deleteDoc(getImageAs(userId))));
 });

@@ -2,44 +2,43 @@ import { z } from 'zod';
 import { auctionSettingsSchema } from '../schemas/auction';
 import { opBatchSchema } from '../schemas/op';
 import { idSchema, nameSchema, timestampSchema } from '../schemas/primitives';
-
-const auctionIdSchema = z.object({ auctionId: idSchema });
+import { auctionPayloadSchema } from './contract';
 
 /** The client chooses `auctionId`, so a repeated request creates no second auction. */
 export const createAuctionContract = {
   name: 'createAuction',
-  input: auctionIdSchema.extend({ settings: auctionSettingsSchema }),
-  output: auctionIdSchema,
+  input: auctionPayloadSchema.extend({ settings: auctionSettingsSchema }),
+  output: auctionPayloadSchema,
 };
 
 export const duplicateAuctionContract = {
   name: 'duplicateAuction',
-  input: auctionIdSchema.extend({ sourceAuctionId: idSchema, name: nameSchema }),
-  output: auctionIdSchema,
+  input: auctionPayloadSchema.extend({ sourceAuctionId: idSchema, name: nameSchema }),
+  output: auctionPayloadSchema,
 };
 
 export const deleteAuctionContract = {
   name: 'deleteAuction',
-  input: auctionIdSchema,
+  input: auctionPayloadSchema,
   output: z.null(),
 };
 
 export const replaceJoinCodeContract = {
   name: 'replaceJoinCode',
-  input: auctionIdSchema,
+  input: auctionPayloadSchema,
   output: z.null(),
 };
 
 export const submitOpsContract = {
   name: 'submitOps',
-  input: opBatchSchema.extend(auctionIdSchema.shape),
+  input: opBatchSchema.extend(auctionPayloadSchema.shape),
   output: z.null(),
 };
 
 /** Decides bids that their trigger has left pending. */
 export const resolveStaleBidsContract = {
   name: 'resolveStaleBids',
-  input: auctionIdSchema,
+  input: auctionPayloadSchema,
   output: z.null(),
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { castTokenSchema } from '../schemas/castView';
-import { idSchema } from '../schemas/primitives';
+import { auctionPayloadSchema } from './contract';
 
 const castAddressSchema = z.object({ baseUrl: z.string(), token: castTokenSchema });
 type CastAddress = z.infer<typeof castAddressSchema>;
@@ -8,7 +8,7 @@ type CastAddress = z.infer<typeof castAddressSchema>;
 /** Returns the auction's cast address, and creates it on the first call. */
 export const issueCastUrlContract = {
   name: 'issueCastUrl',
-  input: z.object({ auctionId: idSchema }),
+  input: auctionPayloadSchema,
   output: castAddressSchema,
 };
 

@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { idSchema } from '../schemas/primitives';
 
 /** The name and payload schemas of a callable function, shared by the app and the server. */
 export interface CallableContract<Input extends z.ZodType, Output extends z.ZodType> {
@@ -6,3 +7,5 @@ export interface CallableContract<Input extends z.ZodType, Output extends z.ZodT
   input: Input;
   output: Output;
 }
+
+export const auctionPayloadSchema = z.object({ auctionId: idSchema });

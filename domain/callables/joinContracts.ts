@@ -3,6 +3,7 @@ import { auctionSchema } from '../schemas/auction';
 import { participantSchema } from '../schemas/participant';
 import { idSchema, joinCodeSchema } from '../schemas/primitives';
 import { teamSchema } from '../schemas/team';
+import { auctionPayloadSchema } from './contract';
 
 const joinChoiceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('watch') }),
@@ -42,25 +43,25 @@ export const lookUpJoinCodeContract = {
 export const joinAuctionContract = {
   name: 'joinAuction',
   input: z.object({ code: joinCodeSchema, choice: joinChoiceSchema }),
-  output: z.object({ auctionId: idSchema }),
+  output: auctionPayloadSchema,
 };
 
 /** Joins a listed auction as a spectator. An existing participant keeps their role. */
 export const spectateAuctionContract = {
   name: 'spectateAuction',
-  input: z.object({ auctionId: idSchema }),
+  input: auctionPayloadSchema,
   output: z.null(),
 };
 
 /** For a bidder, who has already presented the code. */
 export const changeTeamContract = {
   name: 'changeTeam',
-  input: z.object({ auctionId: idSchema, teamId: idSchema }),
+  input: auctionPayloadSchema.extend({ teamId: idSchema }),
   output: z.null(),
 };
 
 export const leaveAuctionContract = {
   name: 'leaveAuction',
-  input: z.object({ auctionId: idSchema }),
+  input: auctionPayloadSchema,
   output: z.null(),
 };

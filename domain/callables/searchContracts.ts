@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idSchema } from '../schemas/primitives';
+import { auctionPayloadSchema } from './contract';
 
 const abuseReasonSchema = z.enum(['offensive', 'spam', 'gambling', 'impersonation']);
 export type AbuseReason = z.infer<typeof abuseReasonSchema>;
 
 export const reportListingContract = {
   name: 'reportListing',
-  input: z.object({ auctionId: idSchema, reason: abuseReasonSchema }),
+  input: auctionPayloadSchema.extend({ reason: abuseReasonSchema }),
   output: z.null(),
 };

@@ -54,7 +54,7 @@ function createReading(sheets: ListSheet[]): ListReading {
 
 export function readListText(rawText: string): ListReading {
   if (rawText.length > MAX_IMPORT_FILE_BYTES) return createFailure('tooLarge');
-  // Excel's "sep=;" hint becomes an empty line, so that line numbers stay true.
+  // Excel's "sep=;" hint becomes an empty line, so that line numbers do not shift.
   const text = rawText.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(/^\uFEFF?(sep=.$)?/m, '');
   const delimiter = detectDelimiter(text);
   const rows = delimiter ? parseDelimitedText(text, delimiter) : parseTypedList(text);

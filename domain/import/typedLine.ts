@@ -122,7 +122,7 @@ function splitLastField(fields: string[], style: LineStyle): string[] {
     : fields;
 }
 
-/** Splits a line such as "Arjun Mehta - Batter - 50k" into its name, role and numbers, last first. */
+/** Splits a line such as "Arjun Mehta - Batter - 50k" into its name, role and reversed numbers. */
 export function splitTypedLine(line: string, style: LineStyle): string[] {
   const [firstField = '', ...details] = splitLastField(splitFields(line, style), style);
   const [numbers, otherFields] = partition(

@@ -7,7 +7,7 @@ import { applyOpToDraft } from './applyOp';
 import { EMPTY_SUMMARY, summarizeClosedLot, summarizeOp } from './summarizeOp';
 import type { OpContext } from './types';
 
-export interface ParsedOpBatch {
+interface ParsedOpBatch {
   queueId: string;
   /** `op` is null where the payload is not a valid AuctionOp. */
   ops: { sequence: number; op: AuctionOp | null }[];

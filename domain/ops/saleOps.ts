@@ -16,7 +16,7 @@ function isUnseenBidLeading({ topBid }: Auction, seenTopBid: TopBid | null, host
   return topBid !== null && topBid.bidId !== seenTopBid?.bidId && topBid.amount >= hostPrice;
 }
 
-export function isCloseDue(state: AuctionState, now: number): boolean {
+function isCloseDue(state: AuctionState, now: number): boolean {
   const { status, lotEndsAt } = state.auction;
   if (status !== 'live') return false;
   return (lotEndsAt !== null && lotEndsAt <= now) || haveAllRivalsSkipped(state);

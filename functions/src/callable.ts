@@ -19,6 +19,9 @@ const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   'rate limited': 'resource-exhausted',
 };
 
+/** An instance serves 80 requests at once, and one commit of 5,000 lots takes it to 180 MiB. */
+const DEFAULT_OPTIONS: CallableOptions = { memory: '512MiB' };
+
 /** The typed error of every callable. The app reads `details.reason`. */
 export class RefusalError extends HttpsError {
   constructor(reason: RefusalReason, diagnostic: string) {
@@ -36,7 +39,7 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
   handleRequest: (input: z.output<Input>, userId: string) => Promise<z.input<Output>>,
   options: CallableOptions = {},
 ) {
-  return onCall(options, async request => {
+  return onCall({ ...DEFAULT_OPTIONS, ...options }, async request => {
     if (!request.auth) throw new RefusalError('unauthenticated', `callable=${contract.name}`);
     const input = contract.input.safeParse(request.data);
     if (!input.success) throw new RefusalError('invalid input', z.prettifyError(input.error));

@@ -67,5 +67,6 @@ export const duplicateAuction = defineCallable(
     await copyImages(sourceAuctionId, state);
     return { auctionId };
   },
-  { timeoutSeconds: 120 },
+  // The most images take 67 commits of up to 9 MB.
+  { timeoutSeconds: 540 },
 );

@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { AuctionState } from '../../../domain/auctionState';
+import { createAuctionState, type AuctionState } from '../../../domain/auctionState';
+import type { Auction } from '../../../domain/schemas/auction';
 import { writeFormerNames } from '../account/formerNames';
 import { writeCastView } from '../cast/writeCastView';
 import { getAuctionCollection, getAuctionReference, type DocumentWriter } from '../database';
@@ -9,6 +10,12 @@ import type { StoredAuction } from './loadAuction';
 export interface StateChange {
   before: AuctionState;
   after: AuctionState;
+}
+
+/** Increments only the revision, so that the commit conflicts with every concurrent writer. */
+export function createEmptyChange(auction: Auction): StateChange {
+  const state = createAuctionState(auction);
+  return { before: state, after: state };
 }
 
 function writeBidChanges(writer: DocumentWriter, { before, after }: StateChange): void {

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import { loadCastSales, loadImage } from './castContent';
 import type { CastSettings, CastSettingsReader } from './castSettings';
-import { findAuctionId, loadCastView } from './castViews';
+import { findAuctionIdByToken, loadCastView } from './castViews';
 
 type Response = Parameters<HttpsFunction>[1];
 
@@ -54,7 +54,7 @@ async function sendPage(response: Response, token: string): Promise<void> {
 async function loadStartedAuction(token: string) {
   const view = await loadCastView(token, Date.now());
   if (!view || view.status === 'waiting') return null;
-  const auctionId = await findAuctionId(token);
+  const auctionId = await findAuctionIdByToken(token);
   return auctionId === null ? null : { auctionId, view };
 }
 

@@ -9,6 +9,7 @@ import { PLAN_FEATURES } from '../../../domain/plans';
 import { CAST_TOKEN_BYTE_COUNT } from '../../../domain/schemas/castView';
 import { assertHost, loadTeams } from '../auctions/loadAuction';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { createEmptyChange } from '../auctions/writeAuctionChanges';
 import { defineCallable, RefusalError } from '../callable';
 import { getAccessReference, loadActivePlan } from '../database';
 import type { CastSettingsReader } from './castSettings';
@@ -45,8 +46,7 @@ async function issueToken({ auctionId, userId, isReplacement }: TokenRequest): P
     if (access.castToken) batch.delete(castViews.doc(access.castToken));
     batch.create(castViews.doc(token), buildCastView(state));
     batch.update(getAccessReference(auctionId), { castToken: token });
-    // An empty change still increments the revision, so a concurrent writer sees the new token.
-    return { before: state, after: state };
+    return createEmptyChange(auction);
   });
   return token;
 }

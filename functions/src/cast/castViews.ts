@@ -12,7 +12,7 @@ export async function loadCastView(token: string, now: number): Promise<CastView
 }
 
 /** The view is public and does not name its auction; only the host's access document links them. */
-export async function findAuctionId(token: string): Promise<string | null> {
+export async function findAuctionIdByToken(token: string): Promise<string | null> {
   const query = firestore.collectionGroup('private').where('castToken', '==', token).limit(1);
   const [accessSnapshot] = (await query.get()).docs;
   return accessSnapshot?.ref.parent.parent?.id ?? null;

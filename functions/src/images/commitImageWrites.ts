@@ -1,7 +1,7 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { createAuctionState } from '../../../domain/auctionState';
 import type { Auction } from '../../../domain/schemas/auction';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { createEmptyChange } from '../auctions/writeAuctionChanges';
 
 /**
  * Commits image writes as a revision of the auction. They therefore conflict with a concurrent
@@ -13,7 +13,6 @@ export function commitImageWrites(
 ): Promise<void> {
   return runAuctionCommit(auctionId, async ({ auction }, batch) => {
     await addWrites(auction, batch);
-    const state = createAuctionState(auction);
-    return { before: state, after: state };
+    return createEmptyChange(auction);
   });
 }

@@ -11,8 +11,16 @@ import { createRefusal, SUCCESS } from '../../../domain/result';
 import { loadStoredAuction } from '../auctions/loadAuction';
 import { defineCallable, RefusalError } from '../callable';
 import { loadActivePlan } from '../database';
+import { consumeRateLimit, type RateLimit } from '../rateLimit';
 import { commitMembership, loadMembershipState } from './commitMembership';
 import { findAuctionIdByCode } from './joinCodes';
+
+/** For the changes that need no code. Each is a commit that competes with the auction's bids. */
+const MEMBERSHIP_CHANGE_LIMIT: RateLimit = {
+  name: 'membershipChange',
+  maxRequestCount: 60,
+  windowMs: 5 * 60_000,
+};
 
 export const lookUpJoinCode = defineCallable(lookUpJoinCodeContract, async ({ code }, userId) => {
   const { auction } = await loadStoredAuction(await findAuctionIdByCode(code, userId));
@@ -47,6 +55,7 @@ export const joinAuction = defineCallable(joinAuctionContract, async ({ code, ch
 export const spectateAuction = defineCallable(
   spectateAuctionContract,
   async ({ auctionId }, userId) => {
+    await consumeRateLimit(userId, MEMBERSHIP_CHANGE_LIMIT);
     await commitMembership(auctionId, userId, (draft, context) => {
       if (userId in draft.state.participants) return SUCCESS;
       if (draft.auction.visibility !== 'listed') return createRefusal('auction not found');
@@ -59,6 +68,7 @@ export const spectateAuction = defineCallable(
 export const changeTeam = defineCallable(
   changeTeamContract,
   async ({ auctionId, teamId }, userId) => {
+    await consumeRateLimit(userId, MEMBERSHIP_CHANGE_LIMIT);
     await commitMembership(auctionId, userId, (draft, context) => {
       if (!draft.state.participants[userId]?.teamId) return createRefusal('code required');
       return membership.joinAuction(draft, { ...context, choice: { kind: 'team', teamId } });

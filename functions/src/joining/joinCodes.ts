@@ -5,7 +5,7 @@ import { RefusalError } from '../callable';
 import { getJoinCodeReference } from '../database';
 import { consumeRateLimit, type RateLimit } from '../rateLimit';
 
-export const CODE_LOOKUP_LIMIT: RateLimit = {
+const CODE_LOOKUP_LIMIT: RateLimit = {
   name: 'codeLookup',
   maxRequestCount: 20,
   windowMs: 5 * 60_000,

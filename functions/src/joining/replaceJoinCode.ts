@@ -1,7 +1,7 @@
-import { createAuctionState } from '../../../domain/auctionState';
 import { replaceJoinCodeContract } from '../../../domain/callables/auctionContracts';
 import { assertHost } from '../auctions/loadAuction';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { createEmptyChange } from '../auctions/writeAuctionChanges';
 import { defineCallable } from '../callable';
 import { getAccessReference, getJoinCodeReference } from '../database';
 import { generateJoinCode } from './joinCodes';
@@ -15,9 +15,7 @@ export const replaceJoinCode = defineCallable(
       batch.create(getJoinCodeReference(code), { auctionId });
       batch.delete(getJoinCodeReference(access.code));
       batch.update(getAccessReference(auctionId), { code });
-      // An empty change still increments the revision, which a concurrent deletion depends on.
-      const state = createAuctionState(auction);
-      return { before: state, after: state };
+      return createEmptyChange(auction);
     });
     return null;
   },

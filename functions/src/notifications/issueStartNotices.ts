@@ -1,6 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { createAuctionState } from '../../../domain/auctionState';
 import {
   ADVANCE_NOTICE_MS,
   findDueNotice,
@@ -9,6 +8,7 @@ import {
 import { auctionSchema } from '../../../domain/schemas/auction';
 import { userSchema } from '../../../domain/schemas/user';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
+import { createEmptyChange } from '../auctions/writeAuctionChanges';
 import {
   firestore,
   getAuctionCollection,
@@ -40,9 +40,7 @@ function issueDueNotice(auctionId: string, now: number): Promise<void> {
       const inbox = getUserReference(userId).collection('notifications');
       batch.set(inbox.doc(notice.id), { ...notice, expiresAt });
     }
-    // An empty change makes the commit fail if the auction has been rescheduled or deleted since.
-    const state = createAuctionState(auction);
-    return { before: state, after: state };
+    return createEmptyChange(auction);
   });
 }
 
