@@ -12,6 +12,7 @@ import {
   selectIsDisconnected,
   selectSnapshotStatus,
 } from '../../src/store/selectors/connectionSelectors';
+import { callFunction, expectRefusal } from '../support/callables';
 import { connectClient } from '../support/clients';
 import { connectLiveRoom, seedLiveRoom } from '../support/liveRoom';
 
@@ -163,6 +164,16 @@ test('a removed participant is denied, not offline', async () => {
   await bidder.waitUntil(state => selectSnapshotStatus(state, auctionId) === 'denied');
 
   expect(selectIsDisconnected(bidder.store.getState(), auctionId)).toBe(false);
+});
+
+test('a batch that names more than 5,000 lots is refused', async () => {
+  const { auctionId, hostUser } = await seedLiveRoom();
+  const op = { type: 'removeLots', issuedAt: 0, lotIds: range(2501).map(index => `lot-${index}`) };
+  const ops = [1, 2].map(sequence => ({ sequence, op }));
+
+  const call = callFunction(hostUser, 'submitOps', { auctionId, queueId: 'queue', ops });
+
+  await expectRefusal(call, 'invalid input');
 });
 
 test('an import that needs several batches is stored', async () => {

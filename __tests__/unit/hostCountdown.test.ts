@@ -200,6 +200,20 @@ describe('opening lots automatically', () => {
     expect(server.state.auction.currentLotId).toBe('lot-2');
   });
 
+  test('stops once every squad is full', async () => {
+    const { room, server, host } = await openInMemoryRoom({
+      ...AUTO_OPEN,
+      teams: [{ maxSquad: 1 }, { maxSquad: 1 }],
+      lots: [{}, {}, { result: { teamId: 'team-1', price: 100 } }],
+      bids: [{ teamId: 'team-2', amount: 100 }],
+    });
+
+    await host.runAction(closeOpenLot, 'sold');
+    await room.advanceTime(5000);
+
+    expect(server.state.auction.currentLotId).toBeNull();
+  });
+
   test('stops while offline', async () => {
     const { room, host } = await openInMemoryRoom(AUTO_OPEN);
     await host.setConnected(false);

@@ -4,10 +4,12 @@ import type { z } from 'zod';
 import { indexById } from '../../../domain/auctionState';
 import { decideBids } from '../../../domain/bidding';
 import { submitOpsContract } from '../../../domain/callables/auctionContracts';
+import { MAX_LOT_COUNT } from '../../../domain/limits';
 import { applyOpBatch, isOpProcessed, parseOpBatch } from '../../../domain/ops/applyOpBatch';
+import { getReferencedLotIds } from '../../../domain/ops/opReferences';
 import { assertHost } from '../auctions/loadAuction';
 import { runAuctionCommit } from '../auctions/runAuctionCommit';
-import { defineCallable } from '../callable';
+import { defineCallable, RefusalError } from '../callable';
 import { loadActivePlan } from '../database';
 import { loadStateForOps } from './loadStateForOps';
 import { loadPendingBids } from './pendingBids';
@@ -15,6 +17,8 @@ import { loadPendingBids } from './pendingBids';
 async function submitOps(input: z.output<typeof submitOpsContract.input>, userId: string) {
   const opBatch = parseOpBatch(input);
   const validOps = compact(opBatch.ops.map(({ op }) => op));
+  const lotCount = validOps.flatMap(getReferencedLotIds).length;
+  if (lotCount > MAX_LOT_COUNT) throw new RefusalError('invalid input', `lotCount=${lotCount}`);
 
   await runAuctionCommit(input.auctionId, async ({ auction }) => {
     assertHost(auction, userId);

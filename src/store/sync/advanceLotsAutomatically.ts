@@ -1,5 +1,5 @@
 import { isEqual, minBy } from 'es-toolkit';
-import { haveAllRivalsSkipped } from '../../../domain/bidding';
+import { haveAllRivalsSkipped, isSquadFull } from '../../../domain/bidding';
 import { closeOpenLot, openNextLot } from '../actions/liveActions';
 import { selectIsAwaitingBids, selectIsAwaitingClose } from '../selectors/auctionSelectors';
 import { selectIsFresh } from '../selectors/connectionSelectors';
@@ -47,6 +47,7 @@ function findStep(
 
   const closedAt = auction.latestLot?.closedAt;
   if (!auction.isAutoOpenEnabled || !closedAt || auction.lotCounts.pending === 0) return null;
+  if (Object.values(auctionState.teams).every(isSquadFull)) return null;
   if (!isFresh || selectIsAwaitingClose(state, auctionId)) return null;
   return { auctionId, kind: 'open', dueAt: closedAt + AUTO_OPEN_DELAY_MS };
 }
