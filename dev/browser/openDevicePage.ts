@@ -1,8 +1,9 @@
 import type { Browser, ConsoleMessage, Page } from 'playwright-core';
 import { getEmulatorAddress } from '../emulators/emulatorAddress';
 import { DEVICES, type DeviceName } from './devices';
+import { INJECTED_ERROR_MESSAGE } from './pageActions';
 
-/** Longer than the 30 s after which the app itself gives up on a request. */
+/** Longer than the app's own timeouts, which are at most 30 s. */
 const ACTION_TIMEOUT_MS = 60_000;
 /** Offline, the Firestore SDK also requests a test image, which the big screen's policy blocks. */
 const OFFLINE_LOG_PATTERN = /ERR_INTERNET_DISCONNECTED|cleardot\.gif/;
@@ -26,6 +27,7 @@ function isProblem(message: ConsoleMessage): boolean {
   return (
     ['error', 'warning'].includes(message.type()) &&
     !isRefusedRequest(message) &&
+    !message.text().includes(INJECTED_ERROR_MESSAGE) &&
     !OFFLINE_LOG_PATTERN.test(message.text())
   );
 }

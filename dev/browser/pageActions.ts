@@ -1,5 +1,8 @@
 import type { Page } from 'playwright-core';
 
+/** The app logs a request that `rejectRequests` rejects, and this marks that log as expected. */
+export const INJECTED_ERROR_MESSAGE = 'injected failure';
+
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
   // A sheet is rendered after its screen, so the last match is the one on top.
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -11,6 +14,18 @@ export function clickTab(page: Page, name: string | RegExp): Promise<void> {
 
 export function clickRadio(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name }).click();
+}
+
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, buttonName),
+  ]);
+  await chooser.setFiles(file);
 }
 
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
@@ -34,8 +49,12 @@ export async function stallRequests(page: Page, urlPattern: RegExp): Promise<voi
 }
 
 /** Answers every later request that matches `urlPattern` with status 400 and `message`. */
-export async function rejectRequests(page: Page, urlPattern: RegExp, message = 'INTERNAL') {
+export async function rejectRequests(
+  page: Page,
+  urlPattern: RegExp,
+  message = INJECTED_ERROR_MESSAGE,
+) {
   await page.route(urlPattern, route =>
-    route.fulfill({ status: 400, json: { error: { message } } }),
+    route.fulfill({ status: 400, json: { error: { status: 'INTERNAL', message } } }),
   );
 }

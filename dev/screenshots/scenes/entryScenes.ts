@@ -1,7 +1,7 @@
 import { once, pick } from 'es-toolkit';
 import { APP_DEVICES } from '../../browser/devices';
 import { clickButton, rejectRequests, setNetworkAvailable } from '../../browser/pageActions';
-import { buildSampleAuctions } from '../../seed/sampleAuctions';
+import { buildSampleAuctions, LEAGUE_SETTINGS } from '../../seed/sampleAuctions';
 import { seedAuction } from '../../seed/seedAuction';
 import { seedUser } from '../../seed/seedUser';
 import type { Scene } from '../scene';
@@ -32,7 +32,7 @@ const seedUserWithAuctions = once(async () => {
   const otherUser = await seedUser();
   const fixtures = buildSampleAuctions({
     premiumHost: user,
-    proHost: user,
+    proHost: otherUser,
     basicHost: otherUser,
     firstBidder: otherUser,
     secondBidder: await seedUser(),
@@ -69,7 +69,7 @@ const joinScene: Scene = {
   name: 'entry-join',
   devices: APP_DEVICES,
   async runScene({ device, openApp, captureState }) {
-    const settings = { defaultBudget: 10_000, defaultMaxSquad: 11 };
+    const settings = LEAGUE_SETTINGS;
     const takenTeams = [{ owner: await seedUser() }, { owner: await seedUser() }];
     const fixturesByState = {
       teams: { settings, teams: [{}, {}, ...takenTeams] },
@@ -87,8 +87,6 @@ const joinScene: Scene = {
     const page = await openApp(await seedUser());
     await captureState(page, 'empty-home', 'Create your first auction');
     await clickButton(page, 'Join with code');
-    await page.getByLabel('Join code').fill('11111111');
-    await captureState(page, 'not-found', 'Code not found');
 
     for (const [stateName, fixture] of Object.entries(fixturesByState)) {
       const { code } = await seedAuction({ status: 'scheduled', ...fixture });
@@ -98,6 +96,10 @@ const joinScene: Scene = {
       await clickButton(page, 'Close');
       await page.getByRole('dialog').waitFor({ state: 'detached' });
     }
+    if (device !== 'phone') return;
+
+    await page.getByLabel('Join code').fill('11111111');
+    await captureState(page, 'not-found', 'Code not found');
   },
 };
 

@@ -1,12 +1,11 @@
 import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import { APP_DEVICES } from '../../browser/devices';
-import { clickButton, clickTab, setNetworkAvailable } from '../../browser/pageActions';
+import { chooseFile, clickButton, clickTab } from '../../browser/pageActions';
 import type { AuctionFixture } from '../../fixtures/auctionFixtures';
 import { getPlayerName } from '../../fixtures/sampleNames';
 import { CRICKET_ROLES } from '../../seed/sampleAuctions';
 import { enterAsHost } from '../enterAuction';
-import { renderSampleImage } from '../sampleImages';
 import type { Scene, SceneContext } from '../scene';
 
 const SIGN_UP_FORM = [
@@ -30,28 +29,12 @@ async function openImport(context: SceneContext, fixture: AuctionFixture) {
   return page;
 }
 
-async function chooseFile(
-  page: Page,
-  buttonName: string,
-  file: { name: string; mimeType: string; buffer: Buffer },
-) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickButton(page, buttonName),
-  ]);
-  await chooser.setFiles(file);
-}
-
 function chooseList(page: Page, name: string, text: string) {
   return chooseFile(page, 'Choose a file', {
     name,
     mimeType: 'text/csv',
     buffer: Buffer.from(text),
   });
-}
-
-function chooseImage(page: Page, buttonName: string, buffer: Buffer) {
-  return chooseFile(page, buttonName, { name: 'image.png', mimeType: 'image/png', buffer });
 }
 
 export const scenes: Scene[] = [
@@ -97,36 +80,8 @@ export const scenes: Scene[] = [
       await captureState(page, 'refused');
       await clickButton(page, 'Check list');
       await captureState(page, 'uncertain-price');
-      await clickButton(page, 'Back');
-      await captureState(page, 'discard');
-      await clickButton(page, 'Keep editing');
       await clickButton(page, 'Add 3 players');
       await captureState(page, 'added');
-    },
-  },
-  {
-    name: 'images',
-    async runScene(context) {
-      const { captureState } = context;
-      const logo = await renderSampleImage(context.browser, 'logo');
-      const portrait = await renderSampleImage(context.browser, 'portrait');
-      const { page } = await enterAsHost(context, { status: 'draft' });
-      await clickButton(page, /Harbour Hawks/);
-      await clickButton(page, /^Edit team/);
-      await captureState(page, 'no-logo');
-      await chooseImage(page, 'Add logo', logo);
-      await page.getByRole('button', { name: 'Remove logo' }).waitFor();
-      await captureState(page, 'logo');
-      await clickButton(page, 'Close');
-      await clickTab(page, /Lots/);
-      await clickButton(page, /^Arjun Mehta,/);
-      await clickButton(page, 'Edit player');
-      await chooseImage(page, 'Add photo', portrait);
-      await clickButton(page, 'Remove photo');
-      await captureState(page, 'remove-photo');
-      await clickButton(page, 'Keep');
-      await setNetworkAvailable(page, false);
-      await captureState(page, 'offline');
     },
   },
 ];

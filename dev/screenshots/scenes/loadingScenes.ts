@@ -15,10 +15,12 @@ export const scenes: Scene[] = [
   {
     name: 'loading-tabs',
     async runScene({ openApp, captureState }) {
-      const page = await openApp();
+      const page = await openApp(await seedHost());
+      await waitForText(page, 'Create your first auction');
       await stallRequests(page, LISTENER_URL_PATTERN);
-      await clickButton(page, 'Continue with Google');
-      await clickButton(page, /New user/);
+      // A new tab id gives the preview empty storage, while the user stays signed in.
+      await page.evaluate("sessionStorage.removeItem('tabId')");
+      await page.reload();
       await captureState(page, 'home', 'My Auctions');
       await clickTab(page, 'Profile');
       await captureState(page, 'profile');
@@ -32,20 +34,21 @@ export const scenes: Scene[] = [
     name: 'loading-auction',
     devices: ['phone', 'tabletLandscape'],
     async runScene({ openApp, captureState }) {
-      const host = await seedHost();
-      const auctions = [
-        { stateName: 'setup', name: 'Padel Club Cup', status: 'draft' },
-        { stateName: 'live', name: 'Office Premier League', status: 'live' },
-        { stateName: 'report', name: 'Winter Hoops League', status: 'completed' },
-      ] as const;
-      for (const { name, status } of auctions)
-        await seedAuction({ host, status, settings: { name } });
-      const page = await openApp(host);
-      await waitForText(page, 'Winter Hoops League');
+      const user = await seedHost();
+      const namesByState = { setup: 'Padel Club Cup', live: 'City League', report: 'Winter Hoops' };
+      await seedAuction({ host: user, status: 'draft', settings: { name: namesByState.setup } });
+      await seedAuction({ spectators: [user], settings: { name: namesByState.live } });
+      await seedAuction({
+        host: user,
+        status: 'completed',
+        settings: { name: namesByState.report },
+      });
+      const page = await openApp(user);
+      await waitForText(page, namesByState.report);
       await stallRequests(page, LISTENER_URL_PATTERN);
 
-      for (const { stateName, name } of auctions) {
-        await clickButton(page, new RegExp(name));
+      for (const [stateName, auctionName] of Object.entries(namesByState)) {
+        await clickButton(page, new RegExp(auctionName));
         await captureState(page, stateName);
         await clickButton(page, 'Back');
       }

@@ -2,7 +2,9 @@ import type { Page } from 'playwright-core';
 import { APP_DEVICES } from '../../browser/devices';
 import { clickButton, clickRadio, clickTab, setNetworkAvailable } from '../../browser/pageActions';
 import { seedUser } from '../../seed/seedUser';
+import { enterAsHost } from '../enterAuction';
 import type { Scene, SceneContext } from '../scene';
+import { buildOwnedTeams } from '../sceneFixtures';
 
 async function openPaywall({ openApp }: SceneContext): Promise<Page> {
   const page = await openApp(await seedUser());
@@ -17,6 +19,20 @@ export const scenes: Scene[] = [
     devices: APP_DEVICES,
     async runScene(context) {
       await context.captureState(await openPaywall(context), 'tiers');
+    },
+  },
+  {
+    name: 'paywall-team-limit',
+    async runScene(context) {
+      const { page } = await enterAsHost(
+        context,
+        { status: 'draft', teams: buildOwnedTeams(5) },
+        'basic',
+      );
+      await clickButton(page, 'Add teams');
+      await page.getByLabel('Team names').fill('Coastal Kings');
+      await clickButton(page, 'Add 1 team');
+      await context.captureState(page, 'sixth-team', 'Best fit');
     },
   },
   {

@@ -58,6 +58,10 @@ export const scenes: Scene[] = [
       await clickButton(page, 'Close');
       await clickButton(page, 'List options');
       await captureState(page, 'list-options');
+      await clickButton(page, /^Set one base price/);
+      await captureState(page, 'base-price');
+      await clickButton(page, 'Close');
+      await clickButton(page, 'List options');
       await clickButton(page, 'Delete all players');
       await captureState(page, 'delete-all');
       await clickButton(page, 'Not now');

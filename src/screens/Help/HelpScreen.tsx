@@ -27,7 +27,7 @@ export function HelpScreen() {
   const sections = filterSections(queryText);
   return (
     <Screen>
-      <ScreenHeader title="Help" subtitle="Answers for hosts and bidders" />
+      <ScreenHeader title="Help" subtitle="For hosts and bidders" />
       <View className="px-gutter pb-3">
         <SearchField label="Search Help" value={queryText} onChangeText={setQueryText} />
       </View>
@@ -45,7 +45,7 @@ export function HelpScreen() {
           <StateMessage
             icon={SearchX}
             title="No answer found"
-            message="Try one word, such as budget, unsold or plan."
+            message="Try one word, such as budget or plan."
           />
         )}
       </ScreenBody>

@@ -19,7 +19,7 @@ export function PaywallHero({ title, isLarge }: { title: string; isLarge: boolea
           {title}
         </AppText>
         <AppText tone="textSubtle" className="text-center">
-          Only the host needs a plan.{isLarge ? ' ' : '\n'}Bidders and spectators join free.
+          Only hosts pay. Everyone else joins free.
         </AppText>
       </View>
     </View>
