@@ -146,6 +146,14 @@ describe('deleteAuction', () => {
     expect(remainingDocuments.flat().filter(Boolean)).toEqual([]);
   });
 
+  test('deletes more lots than one commit holds', async () => {
+    const { auctionId } = await seedAuction({ host, status: 'draft', lots: Array(501).fill({}) });
+
+    await callFunction(host, 'deleteAuction', { auctionId });
+
+    expect(await readCollection(`auctions/${auctionId}/lots`)).toEqual([]);
+  });
+
   test('completes a deletion that was interrupted', async () => {
     const { auctionId } = await seedAuction({ host, status: 'draft' });
     await mergeDocument(`auctions/${auctionId}`, { isDeleting: true });

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import {
   getFirestore,
@@ -50,6 +51,18 @@ export function parseDocuments<Schema extends z.ZodType>(
   return snapshots
     .filter(snapshot => snapshot.exists)
     .map(snapshot => schema.parse({ ...snapshot.data(), id: snapshot.id }));
+}
+
+/** A deleted document counts with its size toward Firestore's limit of 10 MiB for a commit. */
+export async function deleteInBatches(
+  references: DocumentReference[],
+  batchSize: number,
+): Promise<void> {
+  for (const batchReferences of chunk(references, batchSize)) {
+    const batch = firestore.batch();
+    batchReferences.forEach(reference => batch.delete(reference));
+    await batch.commit();
+  }
 }
 
 export async function loadUser(userId: string): Promise<User> {

@@ -3,14 +3,18 @@ import { deleteAuctionContract } from '../../../domain/callables/auctionContract
 import { auctionSchema, type Auction } from '../../../domain/schemas/auction';
 import { defineCallable, RefusalError } from '../callable';
 import {
+  deleteInBatches,
   firestore,
   getAuctionCollection,
   getAuctionReference,
   getJoinCodeReference,
   parseDocuments,
 } from '../database';
+import { getImageCollection, IMAGES_PER_COMMIT } from '../images/imageDocuments';
 import { assertHost } from './loadAuction';
 import { runAuctionCommit } from './runAuctionCommit';
+
+const DOCUMENTS_PER_COMMIT = 500;
 
 function assertDeletable(auction: Auction): void {
   if (!canDelete(auction)) {
@@ -41,14 +45,14 @@ async function deleteDocuments({ id: auctionId, hostId }: Auction): Promise<void
   const auctionReference = getAuctionReference(auctionId);
   const participants = getAuctionCollection(auctionId, 'participants');
 
-  const guestBatch = firestore.batch();
-  for (const reference of await participants.listDocuments()) {
-    if (reference.id !== hostId) guestBatch.delete(reference);
-  }
-  await guestBatch.commit();
+  const guests = (await participants.listDocuments()).filter(({ id }) => id !== hostId);
+  await deleteInBatches(guests, DOCUMENTS_PER_COMMIT);
 
   for (const collection of await auctionReference.listCollections()) {
-    if (collection.id !== participants.id) await firestore.recursiveDelete(collection);
+    if (collection.id === participants.id) continue;
+    const hasImages = collection.id === getImageCollection(auctionId).id;
+    const references = (await collection.select().get()).docs.map(snapshot => snapshot.ref);
+    await deleteInBatches(references, hasImages ? IMAGES_PER_COMMIT : DOCUMENTS_PER_COMMIT);
   }
   await firestore.batch().delete(participants.doc(hostId)).delete(auctionReference).commit();
 }

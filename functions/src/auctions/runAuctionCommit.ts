@@ -1,7 +1,8 @@
 import { delay, random } from 'es-toolkit';
 import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
-import { firestore } from '../database';
-import { deleteUnusedImages } from '../images/deleteUnusedImages';
+import { deleteInBatches, firestore } from '../database';
+import { findUnusedImages } from '../images/findUnusedImages';
+import { IMAGES_PER_COMMIT } from '../images/imageDocuments';
 import { runWithAuctionLock } from './auctionLock';
 import { loadStoredAuction, type StoredAuction } from './loadAuction';
 import { writeAuctionChanges, type StateChange } from './writeAuctionChanges';
@@ -38,17 +39,19 @@ export async function commitWithRetry<Value>(
  * proves that those reads are still current. It returns null to leave the auction unchanged, and
  * may add other writes to `batch`.
  */
-export function runAuctionCommit(
+export async function runAuctionCommit(
   auctionId: string,
   computeChange: (stored: StoredAuction, batch: WriteBatch) => Promise<StateChange | null>,
 ): Promise<void> {
-  return runWithAuctionLock(auctionId, () =>
+  const unusedImages = await runWithAuctionLock(auctionId, () =>
     commitWithRetry(async batch => {
       const stored = await loadStoredAuction(auctionId);
       const change = await computeChange(stored, batch);
-      if (!change) return;
+      if (!change) return [];
       writeAuctionChanges(batch, stored, change);
-      await deleteUnusedImages(batch, change);
+      return findUnusedImages(change);
     }),
   );
+  // In the auction's own commit, the images of many removed lots would exceed its size limit.
+  await deleteInBatches(unusedImages, IMAGES_PER_COMMIT);
 }

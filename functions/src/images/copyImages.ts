@@ -3,10 +3,7 @@ import type { AuctionState } from '../../../domain/auctionState';
 import { imageSchema, type AuctionImage } from '../../../domain/schemas/image';
 import { firestore, parseDocuments, type DocumentWriter } from '../database';
 import { commitImageWrites } from './commitImageWrites';
-import { getImageCollection, getOwnerReference } from './imageDocuments';
-
-/** Keeps a commit of the largest images below Firestore's request limit of 10 MiB. */
-const IMAGES_PER_COMMIT = 15;
+import { getImageCollection, getOwnerReference, IMAGES_PER_COMMIT } from './imageDocuments';
 
 /** The host can already be editing the new auction, so the stored owner decides. */
 async function writeImageIfAttached(

@@ -3,6 +3,8 @@ import type { ImageOwner } from '../../../domain/schemas/image';
 import { getAuctionCollection, getAuctionReference } from '../database';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
+/** Keeps a commit that writes or deletes the largest images below Firestore's limit of 10 MiB. */
+export const IMAGES_PER_COMMIT = 15;
 
 export const OWNER_COLLECTIONS = { lot: 'lots', team: 'teams' } as const;
 

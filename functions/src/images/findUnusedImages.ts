@@ -1,14 +1,12 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { imageOwnerSchema } from '../../../domain/schemas/image';
 import type { StateChange } from '../auctions/writeAuctionChanges';
-import type { DocumentWriter } from '../database';
 import { findImageReferences, getImageCollection, OWNER_COLLECTIONS } from './imageDocuments';
 
-/** Deletes the images that a change detaches, and every image of a lot or team that it removes. */
-export async function deleteUnusedImages(
-  writer: DocumentWriter,
-  { before, after }: StateChange,
-): Promise<void> {
+/** The images that a change detaches, and every image of a lot or team that it removes. */
+export async function findUnusedImages({ before, after }: StateChange) {
   const auctionId = after.auction.id;
+  const references: DocumentReference[] = [];
   for (const kind of imageOwnerSchema.shape.kind.options) {
     const collectionName = OWNER_COLLECTIONS[kind];
     const removedOwnerIds: string[] = [];
@@ -17,10 +15,10 @@ export async function deleteUnusedImages(
       if (!owner) {
         removedOwnerIds.push(id);
       } else if (imageId && imageId !== owner.imageId) {
-        writer.delete(getImageCollection(auctionId).doc(imageId));
+        references.push(getImageCollection(auctionId).doc(imageId));
       }
     }
-    const references = await findImageReferences(auctionId, kind, removedOwnerIds);
-    references.forEach(reference => writer.delete(reference));
+    references.push(...(await findImageReferences(auctionId, kind, removedOwnerIds)));
   }
+  return references;
 }
