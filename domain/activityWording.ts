@@ -66,6 +66,10 @@ const OP_DESCRIBERS: Record<OpType, (summary: FormattedSummary) => ActivityText>
     title: `Edited ${lot}`,
     detail: amount && `Base price now ${amount}`,
   }),
+  repriceLots: ({ lots, amount }) => ({
+    title: `Changed the base price of ${lots}`,
+    detail: `Base price now ${amount}`,
+  }),
   removeLots: ({ lots }) => ({ title: `Removed ${lots} from the pool` }),
   reorderLots: ({ lotNoun }) => ({ title: `Changed the order of the ${lotNoun}s` }),
   reofferLots: ({ lots, amount }) => ({

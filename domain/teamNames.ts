@@ -13,9 +13,15 @@ function getEntryLines(text: string): string[] {
     .filter(line => removeListMarker(line) !== '' && !line.endsWith(':'));
 }
 
-/** One name a line, without list numbers or bullets. */
+/** A single comma can be part of one name, as in "Smith, Jones & Co". */
+function splitInlineList(lines: string[]): string[] {
+  const names = lines.flatMap(line => line.split(/[,;]/).map(normalizeCell)).filter(Boolean);
+  return lines.length === 1 && names.length > 2 ? names : lines;
+}
+
+/** One name a line, or one line of names, without list numbers or bullets. */
 export function parseTeamNames(text: string): string[] {
-  const lines = getEntryLines(text);
+  const lines = splitInlineList(getEntryLines(text));
   // A bare number is a marker only if the lines count up: "11 Stars" is a name.
   const hasBareNumbers =
     lines.length > 1 && lines.every((line, index) => line.startsWith(`${index + 1} `));

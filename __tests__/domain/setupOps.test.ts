@@ -87,6 +87,22 @@ describe('editing lots', () => {
     expect(runOp(buildAuctionState(), addLotOp).state.auction.minPendingBasePrice).toBe(20);
   });
 
+  test('repricing changes only the named lots that are pending', () => {
+    const state = buildAuctionState({ openLotId: 'lot-1' });
+    const op = { type: 'repriceLots', lotIds: ['lot-1', 'lot-2', 'removed'], basePrice: 40 };
+
+    const { lots } = runOp(state, op).state;
+
+    expect(sortByOrder(lots).map(lot => lot.basePrice)).toEqual([100, 40, 100]);
+  });
+
+  test('repricing is refused when no named lot is pending', () => {
+    const state = buildAuctionState({ openLotId: 'lot-1' });
+    const op = { type: 'repriceLots', lotIds: ['lot-1'], basePrice: 40 };
+
+    expect(runOp(state, op).outcome.reason).toBe('lot not pending');
+  });
+
   test('lot 5,001 is refused', () => {
     const state = buildAuctionState({ lots: Array(5000).fill({}) });
 

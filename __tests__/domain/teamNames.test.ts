@@ -11,6 +11,18 @@ test.each([
   expect(createTeamNamesSchema([]).parse(text)).toEqual(['Hawks', 'Metro Kings']);
 });
 
+test('splits a single line of names at its commas', () => {
+  expect(createTeamNamesSchema([]).parse('Smash, Bandeja,Vibora,')).toEqual([
+    'Smash',
+    'Bandeja',
+    'Vibora',
+  ]);
+});
+
+test.each(['Smith, Jones & Co', 'Lock, Stock, Barrel\nHawks'])('keeps the commas of %j', text => {
+  expect(createTeamNamesSchema([]).parse(text)).toEqual(text.split('\n'));
+});
+
 test('keeps a number that is part of a name', () => {
   expect(createTeamNamesSchema([]).parse('11 Stars\n49ers')).toEqual(['11 Stars', '49ers']);
 });

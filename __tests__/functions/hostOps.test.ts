@@ -80,6 +80,17 @@ test('finds the new minPendingBasePrice among lots that the batch does not name'
   expect(await readDocument(`auctions/${auctionId}`)).toMatchObject({ minPendingBasePrice: 30 });
 });
 
+test('finds the new minPendingBasePrice after the cheapest lots are repriced', async () => {
+  const lots = [10, 20, 30].map(basePrice => ({ basePrice }));
+  const { auctionId } = await seedAuction({ host, lots });
+
+  await submitOps(host, auctionId, [
+    { type: 'repriceLots', lotIds: ['lot-1', 'lot-2'], basePrice: 90 },
+  ]);
+
+  expect(await readDocument(`auctions/${auctionId}`)).toMatchObject({ minPendingBasePrice: 30 });
+});
+
 test('marks every pending lot unsold on Finish', async () => {
   const { auctionId } = await seedAuction({ host, lots: [{}, {}, {}] });
 

@@ -18,7 +18,7 @@ const TOP_SALE_COUNT = 4;
 
 function SquadCard({ view, part }: { view: StartedCastView; part: SquadPart }) {
   const { team, sales, partIndex, partCount } = part;
-  const partLabel = partCount > 1 ? ` · ${partIndex + 1} of ${partCount}` : '';
+  const partLabel = partCount > 1 ? ` · Part ${partIndex + 1}/${partCount}` : '';
   return (
     <section class="squad-card" style={getAccentStyle(team)} aria-label={team.name}>
       <header>

@@ -33,6 +33,7 @@ const OP_HANDLERS: { [Type in OpType]: OpHandler<Type> } = {
   removeParticipant: teamOps.removeParticipant,
   addLots: lotOps.addLots,
   updateLot: lotOps.updateLot,
+  repriceLots: lotOps.repriceLots,
   removeLots: lotOps.removeLots,
   reorderLots: lotOps.reorderLots,
   reofferLots: lotOps.reofferLots,

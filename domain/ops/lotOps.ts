@@ -4,11 +4,17 @@ import { getLotCount } from '../auctionState';
 import { MAX_LOT_COUNT } from '../limits';
 import { LOT_ORDER_GAP } from '../lotOrder';
 import { createRefusal, SUCCESS } from '../result';
-import type { LotDetails } from '../schemas/lot';
+import type { LotDetails, LotStatus } from '../schemas/lot';
 import { returnLotsToPool } from './sales';
 import type { OpHandler } from './types';
 
 type NewLot = LotDetails & { id: string; imageId?: string | null };
+
+function getLotsWithStatus(draft: AuctionDraft, lotIds: string[], status: LotStatus) {
+  return uniq(lotIds)
+    .flatMap(lotId => draft.state.lots[lotId] ?? [])
+    .filter(lot => lot.status === status);
+}
 
 export function appendLots(draft: AuctionDraft, newLots: NewLot[]): void {
   const { auction } = draft;
@@ -51,6 +57,14 @@ export const updateLot: OpHandler<'updateLot'> = (draft, { lotId, changes }) => 
   return SUCCESS;
 };
 
+/** Lots that have left the pool in the meantime are skipped. */
+export const repriceLots: OpHandler<'repriceLots'> = (draft, { lotIds, basePrice }) => {
+  const pendingLots = getLotsWithStatus(draft, lotIds, 'pending');
+  if (pendingLots.length === 0) return createRefusal('lot not pending');
+  draft.setLots(pendingLots.map(lot => ({ ...lot, basePrice, originalBasePrice: null })));
+  return SUCCESS;
+};
+
 export const removeLots: OpHandler<'removeLots'> = (draft, { lotIds }) => {
   const statuses = lotIds.map(lotId => draft.state.lots[lotId]?.status);
   if (statuses.includes('open')) return createRefusal('lot is open');
@@ -72,9 +86,7 @@ export const reorderLots: OpHandler<'reorderLots'> = (draft, { orders }) => {
 
 /** Returns unsold lots to the end of the pool. */
 export const reofferLots: OpHandler<'reofferLots'> = (draft, { lotIds, maxBasePrice }) => {
-  const unsoldLots = uniq(lotIds)
-    .flatMap(lotId => draft.state.lots[lotId] ?? [])
-    .filter(lot => lot.status === 'unsold');
+  const unsoldLots = getLotsWithStatus(draft, lotIds, 'unsold');
   if (unsoldLots.length === 0) return createRefusal('lot not unsold');
 
   returnLotsToPool(

@@ -61,6 +61,8 @@ function describeOp(state: AuctionState, op: AuctionOp): Partial<OpSummary> {
       return { itemCount: op.lots.length, lotLabel: op.lots[0]?.label ?? null };
     case 'removeLots':
       return describeLots(state, op.lotIds);
+    case 'repriceLots':
+      return { ...describeLots(state, op.lotIds), amount: op.basePrice };
     case 'reofferLots':
       return { ...describeLots(state, op.lotIds), amount: op.maxBasePrice };
     case 'updateLot': {

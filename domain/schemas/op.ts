@@ -56,6 +56,7 @@ export const auctionOpSchema = z.discriminatedUnion('type', [
     lotId: idSchema,
     changes: lotDetailsSchema.extend(imageShape).partial(),
   }),
+  defineOp('repriceLots', { lotIds: idListSchema, basePrice: amountSchema }),
   defineOp('removeLots', { lotIds: idListSchema }),
   defineOp('reorderLots', {
     orders: z
