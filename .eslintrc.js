@@ -1,7 +1,7 @@
 const FIREBASE = ['firebase', 'firebase/*'];
 
-/** Forbids imports from the given top-level directories and packages. */
-function forbidImports({ directories, packages = [] }) {
+/** Forbids imports from the given top-level directories, and imports that match `patterns`. */
+function forbidImports({ directories, patterns = [] }) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
@@ -14,7 +14,7 @@ function forbidImports({ directories, packages = [] }) {
           {
             group: [
               ...directories.flatMap(name => [`./${name}/*`, `**/../${name}/*`]),
-              ...packages,
+              ...patterns,
             ],
             caseSensitive: true,
             message: 'This import crosses a layer boundary. See docs/architecture.md.',
@@ -41,7 +41,7 @@ module.exports = {
       rules: {
         ...forbidImports({
           directories: ['src', 'functions', 'cast', 'dev'],
-          packages: [...FIREBASE, 'firebase-*', 'react', 'react-*', 'node:*'],
+          patterns: [...FIREBASE, 'firebase-*', 'react', 'react-*', 'node:*'],
         }),
         'no-restricted-properties': [
           'error',
@@ -56,9 +56,13 @@ module.exports = {
     },
     {
       files: ['src/screens/**', 'src/components/**', 'src/hooks/**'],
-      rules: forbidImports({ directories: ['functions', 'cast', 'dev'], packages: FIREBASE }),
+      rules: forbidImports({ directories: ['functions', 'cast', 'dev'], patterns: FIREBASE }),
     },
-    { files: ['functions/src/**'], rules: forbidImports({ directories: ['src', 'cast', 'dev'] }) },
+    {
+      files: ['functions/src/**'],
+      // The top-level cast/ is at least two levels up, unlike functions/src/cast/.
+      rules: forbidImports({ directories: ['src', 'dev'], patterns: ['**/../../cast/*'] }),
+    },
     { files: ['cast/**'], rules: forbidImports({ directories: ['src', 'functions', 'dev'] }) },
     {
       files: ['__tests__/**'],

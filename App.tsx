@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
@@ -6,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './src/components/Feedback/toasts';
+import { SheetHost } from './src/components/Sheet/SheetHost';
 import { InvitationLinkHandler } from './src/navigation/InvitationLinkHandler';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppErrorBoundary } from './src/screens/Failure/AppErrorBoundary';
@@ -27,9 +27,9 @@ export function App({ services }: { services: Services }) {
             <StatusBar barStyle="light-content" />
             <AppErrorBoundary>
               <NavigationContainer theme={navigationTheme}>
-                <PortalProvider>
+                <SheetHost>
                   <RootNavigator />
-                </PortalProvider>
+                </SheetHost>
                 <InvitationLinkHandler />
               </NavigationContainer>
             </AppErrorBoundary>

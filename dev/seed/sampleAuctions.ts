@@ -8,11 +8,16 @@ import type { SeededUser } from './seedUser';
 export const SCHEDULED_JOIN_CODE = '48213957';
 export const LIVE_JOIN_CODE = '73910264';
 
-const CRICKET_ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper', 'Spinner'];
+export const CRICKET_ROLES = ['All-rounder', 'Fast bowler', 'Batter', 'Wicket-keeper', 'Spinner'];
 const FOOTBALL_ROLES = ['Forward', 'Midfielder', 'Defender', 'Goalkeeper'];
 const BASKETBALL_ROLES = ['Guard', 'Forward', 'Centre'];
 const BASE_PRICES = [500, 500, 400, 400, 300, 300, 200];
-const LEAGUE_SETTINGS = { defaultBudget: 10_000, defaultMaxSquad: 11, increment: 50, timerSec: 30 };
+export const LEAGUE_SETTINGS = {
+  defaultBudget: 10_000,
+  defaultMaxSquad: 11,
+  increment: 50,
+  timerSec: 30,
+};
 
 type SampleUsers = Record<Exclude<keyof typeof TEST_ACCOUNTS, 'newUser'>, SeededUser>;
 

@@ -1,5 +1,10 @@
-import { GoogleAuthProvider, OAuthProvider, signInWithCredential } from 'firebase/auth';
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import {
+  getAdditionalUserInfo,
+  GoogleAuthProvider,
+  OAuthProvider,
+  signInWithCredential,
+} from 'firebase/auth';
+import { doc, setDoc } from 'firebase/firestore';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { userSchema, type SignInProvider, type User } from '../../../domain/schemas/user';
 import type { SignInToken } from '../../services/signInTokenProvider';
@@ -24,10 +29,12 @@ async function signIn(provider: SignInProvider, { services }: StoreContext) {
   const token = await services.signInTokens.requestToken(provider);
   if (!token) return 'cancelled';
   const { auth, firestore } = services.firebase;
-  const { user } = await signInWithCredential(auth, createCredential(provider, token));
+  const result = await signInWithCredential(auth, createCredential(provider, token));
 
-  const reference = doc(firestore, 'users', user.uid);
-  if (!(await getDoc(reference)).get('provider')) {
+  // No read comes first: if the connection drops now, a write waits for it where a read would fail.
+  if (getAdditionalUserInfo(result)?.isNewUser) {
+    const { user } = result;
+    const reference = doc(firestore, 'users', user.uid);
     const name = (token.displayName ?? user.displayName)?.trim().slice(0, MAX_NAME_LENGTH);
     await setDoc(reference, { provider, ...(name && { displayName: name }) }, { merge: true });
   }
