@@ -24,6 +24,7 @@ const POOL_REDUCING_OP_TYPES: readonly OpType[] = [
   'openLot',
   'assignLot',
   'updateLot',
+  'repriceLots',
   'removeLots',
 ];
 
