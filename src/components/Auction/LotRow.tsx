@@ -5,10 +5,17 @@ import { Pressable, View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
 import { getLotTitle } from '../../../domain/lotText';
 import type { AmountUnit } from '../../../domain/schemas/auction';
-import type { Lot } from '../../../domain/schemas/lot';
+import type { Lot, LotStatus } from '../../../domain/schemas/lot';
 import { colors } from '../../theme/tokens';
 import { LotAvatar } from '../Artwork/LotAvatar';
-import { AppText } from '../Text/AppText';
+import { AppText, type TextTone } from '../Text/AppText';
+
+const AMOUNT_TONES: Record<LotStatus, TextTone> = {
+  pending: 'text',
+  open: 'text',
+  sold: 'highlight',
+  unsold: 'textSubtle',
+};
 
 interface LotRowProps {
   lot: Lot;
@@ -47,7 +54,7 @@ export function LotRow({
             </AppText>
           )}
         </View>
-        <AppText variant="displaySmall" tone={lot.status === 'sold' ? 'highlight' : 'text'}>
+        <AppText variant="displaySmall" tone={AMOUNT_TONES[lot.status]}>
           {amount}
         </AppText>
       </View>

@@ -71,6 +71,8 @@ const TOAST_CONFIG: ToastConfig = {
   info: params => renderToast('info', params),
 };
 
+/** Keeps a toast below the buttons of a ScreenHeader. */
+const TOP_OFFSET = 64;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
@@ -79,7 +81,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + TOP_OFFSET}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );

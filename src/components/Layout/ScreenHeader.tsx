@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { IconButton } from '../Button/IconButton';
 import { AppText } from '../Text/AppText';
 
+/** The title shares its line with buttons, so it grows less with the system's text size. */
+const MAX_HEADER_SCALE = 1.2;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -19,11 +22,23 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
     <View className="flex-row items-center gap-2.5 px-gutter py-3">
       <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
       <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={1} className="text-left">
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_SCALE}
+          className="text-left"
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" tone="textSubtle" numberOfLines={1} className="text-left">
+          <AppText
+            variant="caption"
+            tone="textSubtle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_SCALE}
+            className="text-left"
+          >
             {subtitle}
           </AppText>
         )}

@@ -67,12 +67,12 @@ function RunningDetails({ auction }: { auction: Auction }) {
   return (
     <>
       {lot && (
-        <View className="flex-row items-end gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-end gap-x-3">
+          <View className="grow basis-44">
             <AppText variant="label" tone="textSubtle">
               Now bidding
             </AppText>
-            <AppText variant="displayMedium" numberOfLines={1} className="text-left uppercase">
+            <AppText variant="displayMedium" numberOfLines={2} className="text-left uppercase">
               {lot.label}
             </AppText>
           </View>

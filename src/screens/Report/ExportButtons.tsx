@@ -36,19 +36,19 @@ export function ExportButtons({ auction, report }: { auction: Auction; report: R
 
   return (
     <ScreenFooter>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <ActionButton
           label="Export CSV"
           icon={hasIcons ? Table : undefined}
           variant="secondary"
-          className="flex-1"
+          className="grow"
           isPending={csvExport.isPending}
           onPress={csvExport.startExport}
         />
         <ActionButton
           label="Export PDF"
           icon={hasIcons ? FileText : undefined}
-          className="flex-1"
+          className="grow"
           isPending={pdfExport.isPending}
           onPress={pdfExport.startExport}
         />

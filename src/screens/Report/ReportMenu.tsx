@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
+import Cast from 'lucide-react-native/icons/cast';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -7,7 +8,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import Tv from 'lucide-react-native/icons/tv';
 import { useState } from 'react';
 import { canDelete } from '../../../domain/auctionState';
 import { getRefusalMessage } from '../../../domain/refusals';
@@ -40,7 +40,7 @@ export function ReportMenu({ auction }: { auction: Auction }) {
       icon: Pencil,
       onPress: () => setOpenSheet('correct'),
     },
-    { title: 'Big screen', icon: Tv, onPress: () => openScreen('Cast') },
+    { title: 'Big screen', icon: Cast, onPress: () => openScreen('Cast') },
     { title: 'Setup', icon: Settings2, onPress: () => openScreen('Setup') },
     { title: 'Duplicate for next season', icon: Copy, onPress: () => setOpenSheet('duplicate') },
     {

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { formatAuctionAmount } from '../../../domain/amountFormat';
 import type { RoleSpend, Squad } from '../../../domain/report/buildReport';
 import type { AmountUnit, Auction } from '../../../domain/schemas/auction';
@@ -13,6 +13,9 @@ import { AppText } from '../../components/Text/AppText';
 import { usePaneCount } from '../../hooks/usePaneCount';
 import { colors, getTeamColor } from '../../theme/tokens';
 import { getRoleName } from './reportWording';
+
+/** In a narrower window, the budget would push the amounts of some teams to a second line. */
+const MIN_WIDTH_WITH_BUDGET = 375;
 
 function SpendCaption({ name, amount, note }: { name: string; amount: string; note: string }) {
   return (
@@ -37,6 +40,7 @@ interface TeamSpendRowProps {
 
 export function TeamSpendRow({ squad: { team, spent }, unit, isOpen, onPress }: TeamSpendRowProps) {
   const hasDetailPane = usePaneCount() > 1;
+  const isBudgetShown = useWindowDimensions().width >= MIN_WIDTH_WITH_BUDGET;
   const ExpanderIcon = isOpen ? ChevronUp : ChevronDown;
   const Icon = hasDetailPane ? ChevronRight : ExpanderIcon;
   const spentText = formatAuctionAmount(spent, unit);
@@ -51,7 +55,11 @@ export function TeamSpendRow({ squad: { team, spent }, unit, isOpen, onPress }: 
     >
       <TeamShield team={team} size={32} />
       <View className="flex-1 gap-1.5">
-        <SpendCaption name={team.name} amount={spentText} note={`/ ${budgetText}`} />
+        <SpendCaption
+          name={team.name}
+          amount={spentText}
+          note={isBudgetShown ? `/ ${budgetText}` : ''}
+        />
         <ProgressBar value={spent} total={team.budget} color={getTeamColor(team.colorIndex)} />
       </View>
       <View className={clsx('-mr-1 rounded-full p-1', isOpen && 'bg-action')}>
