@@ -4,6 +4,7 @@ import { mergeDocument, readDocument } from '../../dev/seed/adminDatabase';
 import { seedUser } from '../../dev/seed/seedUser';
 import * as lotRowModule from '../../src/components/Auction/LotRow';
 import * as appTextModule from '../../src/components/Text/AppText';
+import { enqueueOp } from '../../src/store/actions/enqueueOps';
 import { placeBidForTeam } from '../../src/store/actions/liveActions';
 import { registerCleanup } from '../support/cleanup';
 import { connectClient } from '../support/clients';
@@ -121,6 +122,15 @@ test('a bidder can change team before the first bid', async () => {
   expect(
     await screen.findByRole('button', { name: /^Metro Mavericks, owner Neha Kapoor/ }),
   ).toBeOnTheScreen();
+});
+
+test('a bidder is told when the host releases their team', async () => {
+  const { auctionId, hostUser } = await renderAsBidder();
+  const host = await connectClient(hostUser, auctionId);
+
+  host.runHostAction(enqueueOp(auctionId, { type: 'releaseTeam', teamId: 'team-1' }));
+
+  expect(await screen.findByText('You no longer bid for Harbour Hawks')).toBeOnTheScreen();
 });
 
 test('leaving removes the auction from My Auctions', async () => {

@@ -1,10 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { ScrollView } from 'react-native';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
 import { openLiveScreen, renderAsHost } from '../support/liveScreen';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 
+/** The height that every FlashList measures in tests. */
+const LIST_HEIGHT = 900;
 const ONE_BID = [{ teamId: 'team-1', amount: 100 }];
 
 async function renderLobby(fixture = {}) {
@@ -70,6 +73,15 @@ describe('a double tap', () => {
     expect(screen.getByLabelText('Opens at 100, No bids yet')).toBeOnTheScreen();
   });
 
+  test('on Resume does not open the next lot', async () => {
+    await renderAsHost({ status: 'paused', openLotId: undefined });
+
+    await pressButton('Resume');
+    pressImmediately('Next player');
+
+    expect(screen.getByRole('heading', { name: 'The auction is live' })).toBeOnTheScreen();
+  });
+
   test('across two teams does not bid the raised amount', async () => {
     await renderAsHost();
 
@@ -108,6 +120,20 @@ describe('with a lot open', () => {
     const button = await screen.findByRole('button', { name: 'Bid 100 for Team Matt' });
 
     expect(within(button).getByText('Matt')).toBeOnTheScreen();
+  });
+
+  test('selecting a tab scrolls rows that are under the controls into view', async () => {
+    await renderAsHost();
+    const tab = await screen.findByRole('tab', { name: 'Results' });
+    fireEvent(tab, 'layout', { nativeEvent: { layout: { height: LIST_HEIGHT } } });
+
+    fireEvent.press(tab);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+      x: 0,
+      y: 140,
+      animated: true,
+    });
   });
 
   test('Assign sells the open lot at the entered price', async () => {

@@ -13,6 +13,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useAuctionSelector } from '../../store/hooks';
 import { getTeamColor } from '../../theme/tokens';
 import { LiveFeedback } from './feedback/LiveFeedback';
+import { useTeamReleaseToast } from './feedback/useTeamReleaseToast';
 import { LiveHeader } from './LiveHeader';
 import { LivePanes } from './LivePanes';
 import { selectLatestBuyer } from './liveSelectors';
@@ -38,6 +39,7 @@ function SaleGlow({ buyer }: { buyer: Team }) {
 function AuctionRoom({ auction }: { auction: Auction }) {
   const [sheet, setSheet] = useState<LiveSheet | null>(null);
   const buyer = useAuctionSelector(selectLatestBuyer, auction.id);
+  useTeamReleaseToast(auction.id);
   return (
     <Screen
       isFullWidth

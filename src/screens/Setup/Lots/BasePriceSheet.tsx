@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import type { Auction } from '../../../../domain/schemas/auction';
-import type { OpRequest } from '../../../../domain/schemas/op';
 import { FORMAT_WORDING, formatCount } from '../../../../domain/wording';
 import { ActionButton } from '../../../components/Button/ActionButton';
 import { enqueueToast } from '../../../components/Feedback/toasts';
@@ -10,7 +9,7 @@ import { lotFormSchema } from '../../../components/HostTools/lotForm';
 import { AmountField } from '../../../components/Input/AmountField';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useHostAction } from '../../../hooks/useHostAction';
-import { enqueueOps } from '../../../store/actions/enqueueOps';
+import { enqueueOp } from '../../../store/actions/enqueueOps';
 import { useAuctionSelector } from '../../../store/hooks';
 import { selectPendingLots } from '../../../store/selectors/auctionSelectors';
 
@@ -27,10 +26,8 @@ export function BasePriceSheet({ auction, onClose }: { auction: Auction; onClose
   const { lotNoun } = FORMAT_WORDING[auction.format];
 
   const submitPrice = handleSubmit(({ basePrice }) => {
-    const ops = pendingLots
-      .filter(lot => lot.basePrice !== basePrice)
-      .map((lot): OpRequest => ({ type: 'updateLot', lotId: lot.id, changes: { basePrice } }));
-    if (ops.length > 0 && !runHostAction(enqueueOps(auction.id, ops))) return;
+    const lotIds = pendingLots.map(lot => lot.id);
+    if (!runHostAction(enqueueOp(auction.id, { type: 'repriceLots', lotIds, basePrice }))) return;
     enqueueToast('success', `Base price set to ${formatAuctionAmount(basePrice, auction.unit)}`);
     onClose();
   });
