@@ -56,7 +56,7 @@ export function AuctionLoader({ auctionId, title, skeletonHeights, children }: A
   const auction = useAuctionSelector(selectAuction, auctionId);
   if (auction) return children(auction);
   return (
-    <Screen>
+    <Screen isFullWidth>
       <ScreenHeader title={title} />
       <ScreenBody>
         <UnloadedContent auctionId={auctionId} skeletonHeights={skeletonHeights} />

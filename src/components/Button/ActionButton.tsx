@@ -1,11 +1,16 @@
 import { clsx } from 'clsx';
 import type { ComponentType } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { AppText, type TextTone, type TextVariant } from '../Text/AppText';
 
 /** A lucide icon, or artwork with the same props. */
 export type IconComponent = ComponentType<{ size: number; color: string }>;
+
+interface Appearance {
+  className: string;
+  tone: TextTone;
+}
 
 const VARIANTS = {
   primary: { className: 'border-action bg-action', tone: 'text' },
@@ -14,7 +19,13 @@ const VARIANTS = {
   danger: { className: 'border-danger/40 bg-danger/15', tone: 'danger' },
   light: { className: 'border-text bg-text', tone: 'background' },
   link: { className: 'border-transparent', tone: 'actionText' },
-} satisfies Record<string, { className: string; tone: TextTone }>;
+} satisfies Record<string, Appearance>;
+
+/** Not dimmed, because the label of a disabled button often gives the reason. */
+const DISABLED_APPEARANCES = {
+  filled: { className: 'border-transparent bg-text/10', tone: 'textSubtle' },
+  link: { className: 'border-transparent', tone: 'textSubtle' },
+} satisfies Record<string, Appearance>;
 
 const SIZES = {
   compact: { className: 'min-h-11 gap-1.5 px-3.5', textVariant: 'captionStrong', iconSize: 16 },
@@ -50,7 +61,9 @@ export function ActionButton({
   accessibilityLabel = label,
   className,
 }: ActionButtonProps) {
-  const { tone } = VARIANTS[variant];
+  const disabledAppearance = DISABLED_APPEARANCES[variant === 'link' ? 'link' : 'filled'];
+  const appearance = isDisabled ? disabledAppearance : VARIANTS[variant];
+  const { tone } = appearance;
   const { textVariant, iconSize } = SIZES[size];
   return (
     <Pressable
@@ -61,14 +74,17 @@ export function ActionButton({
       onPress={isLocked ? undefined : () => onPress()}
       className={clsx(
         'flex-row items-center justify-center rounded-full border py-1.5 active:opacity-70',
-        VARIANTS[variant].className,
+        appearance.className,
         SIZES[size].className,
-        isDisabled && 'opacity-40',
         className,
       )}
     >
       {isPending && <ActivityIndicator size="small" color={colors[tone]} />}
-      {Icon && !isPending && <Icon size={iconSize} color={colors[tone]} />}
+      {Icon && !isPending && (
+        <View>
+          <Icon size={iconSize} color={colors[tone]} />
+        </View>
+      )}
       <AppText variant={textVariant} tone={tone} numberOfLines={2} className="shrink text-center">
         {label}
       </AppText>

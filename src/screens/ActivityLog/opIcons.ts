@@ -34,6 +34,7 @@ export const OP_ICONS: Record<OpType, [IconComponent, TextTone]> = {
   removeParticipant: [UserMinus, 'danger'],
   addLots: [ListPlus, 'actionText'],
   updateLot: [Pencil, 'actionText'],
+  repriceLots: [Pencil, 'actionText'],
   removeLots: [ListMinus, 'danger'],
   reorderLots: [ArrowDownUp, 'actionText'],
   reofferLots: [Repeat, 'actionText'],

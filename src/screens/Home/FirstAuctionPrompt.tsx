@@ -27,7 +27,7 @@ export function FirstAuctionPrompt({ onCreate, onJoin }: { onCreate(): void; onJ
     <StateMessage
       artwork={<RivalsArtwork />}
       title="Create your first auction"
-      message={'Add teams, paste your player list\nand share one code.'}
+      message="Add teams, paste your player list and share one code."
     >
       <ActionButton label="Create auction" onPress={onCreate} />
       <ActionButton label="Join with code" variant="secondary" onPress={onJoin} />

@@ -50,14 +50,16 @@ function CardHeading({ auction, role }: { auction: Auction; role: Role }) {
     <View className="flex-row items-center gap-3">
       <FormatIcon format={auction.format} />
       <View className="flex-1">
-        <AppText variant="heading" numberOfLines={2} className="text-left">
-          {auction.name}
-        </AppText>
+        <View className="flex-row items-start gap-2">
+          <AppText variant="heading" numberOfLines={2} className="flex-1 text-left">
+            {auction.name}
+          </AppText>
+          <StatusBadge status={auction.status} />
+        </View>
         <AppText variant="caption" tone="textSubtle" numberOfLines={2} className="text-left">
           {auction.sport} · {describeAuction(auction, role, getServerNow())}
         </AppText>
       </View>
-      <StatusBadge status={auction.status} />
     </View>
   );
 }
@@ -70,7 +72,7 @@ function RunningDetails({ auction }: { auction: Auction }) {
         <View className="flex-row flex-wrap items-end gap-x-3">
           <View className="grow basis-44">
             <AppText variant="label" tone="textSubtle">
-              Now bidding
+              {auction.status === 'paused' ? 'Paused on' : 'Now bidding'}
             </AppText>
             <AppText variant="displayMedium" numberOfLines={2} className="text-left uppercase">
               {lot.label}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { LoadingState } from '../../components/Feedback/LoadingState';
 import { Screen, ScreenBody } from '../../components/Layout/Screen';
@@ -17,6 +17,8 @@ import { MembershipCard } from './MembershipCard';
 import { groupMemberships } from './membershipSections';
 
 const SKELETON_HEIGHTS = [180, 104, 104, 78];
+/** In a narrower window, the full label would push the button below the title. */
+const MIN_WIDTH_WITH_FULL_LABEL = 380;
 
 function MembershipList({ onCreate, onJoin }: { onCreate(): void; onJoin(): void }) {
   const { memberships, hasFailed } = useAppSelector(state => state.myAuctions);
@@ -51,6 +53,7 @@ export function MyAuctionsScreen() {
   const plan = useActivePlan();
   const openPaywall = usePaywall();
   const isEmpty = useAppSelector(state => state.myAuctions.memberships?.length === 0);
+  const hasFullLabel = useWindowDimensions().width >= MIN_WIDTH_WITH_FULL_LABEL;
 
   const openJoin = () => navigation.navigate('Join');
   const openCreateForm = () => navigation.navigate('CreateAuction');
@@ -64,7 +67,8 @@ export function MyAuctionsScreen() {
         actions={
           !isEmpty && (
             <ActionButton
-              label="Join with code"
+              label={hasFullLabel ? 'Join with code' : 'Join'}
+              accessibilityLabel="Join with code"
               icon={KeyRound}
               variant="secondary"
               size="compact"

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { formatAmountText } from '../AuctionForm/auctionFormValues';
 import { amountTextSchema } from '../../../domain/amountParsing';
 import { getLotDetails } from '../../../domain/import/preview';
 import type { Auction } from '../../../domain/schemas/auction';
@@ -41,10 +42,11 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
   const { lots, mapping, limitMessage } = preview;
   const hasTwoPanes = usePaneCount() > 1;
   const { lotNoun } = FORMAT_WORDING[auction.format];
+  const suggestedPrice = getDefaultBasePrice(auction, preview.existingLots);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: { defaultBasePrice: String(getDefaultBasePrice(auction, preview.existingLots)) },
+    defaultValues: { defaultBasePrice: formatAmountText(suggestedPrice, auction.unit) },
   });
   const defaultPriceText = useWatch({ control, name: 'defaultBasePrice' });
   const defaultBasePrice = amountTextSchema.safeParse(defaultPriceText).data ?? null;

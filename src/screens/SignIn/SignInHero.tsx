@@ -43,8 +43,8 @@ export function SignInHero() {
           DAY
         </AppText>
       </AppText>
-      <AppText tone="textSubtle" className="text-center">
-        {'Live player auctions for any sport.\nEvery bid, on every screen.'}
+      <AppText tone="textSubtle" className="max-w-[260px] text-center">
+        Live player auctions for any sport. Every bid, on every screen.
       </AppText>
       {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <BidIllustration />}
     </View>
