@@ -4,7 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { formatAmountText } from '../AuctionForm/auctionFormValues';
 import { amountTextSchema } from '../../../domain/amountParsing';
 import { getLotDetails } from '../../../domain/import/preview';
 import type { Auction } from '../../../domain/schemas/auction';
@@ -13,6 +12,7 @@ import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { IconButton } from '../../components/Button/IconButton';
 import { Banner } from '../../components/Feedback/Banner';
+import { formatAmountInput } from '../../components/HostTools/amountInput';
 import { getDefaultBasePrice } from '../../components/HostTools/lotForm';
 import { AmountField } from '../../components/Input/AmountField';
 import { FieldError } from '../../components/Input/FieldError';
@@ -46,7 +46,7 @@ export function PreviewStep({ auction, list, onChangeList, onAdd }: PreviewStepP
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: { defaultBasePrice: formatAmountText(suggestedPrice, auction.unit) },
+    defaultValues: { defaultBasePrice: formatAmountInput(suggestedPrice, auction.unit) },
   });
   const defaultPriceText = useWatch({ control, name: 'defaultBasePrice' });
   const defaultBasePrice = amountTextSchema.safeParse(defaultPriceText).data ?? null;
