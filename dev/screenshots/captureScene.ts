@@ -9,15 +9,15 @@ import type { Scene } from './scene';
 
 const ANIMATION_DURATION_MS = 900;
 
-interface SceneRun {
+export interface SceneRun {
   scene: Scene;
   device: DeviceName;
   previewUrl: string;
   outputDirectory: string;
 }
 
-/** Runs a scene in a new browser. Prints its errors and warnings, and resolves to their count. */
-export async function captureScene(run: SceneRun): Promise<number> {
+/** Runs a scene in a new browser. Prints its errors and warnings, and resolves to them. */
+export async function captureScene(run: SceneRun): Promise<string[]> {
   const { scene, device, previewUrl, outputDirectory } = run;
   const problems = new Set<string>();
   const onProblem = (message: string) => problems.add(`${scene.name} on ${device}: ${message}`);
@@ -53,5 +53,5 @@ export async function captureScene(run: SceneRun): Promise<number> {
     await browser.close();
   }
   problems.forEach(problem => console.error(problem));
-  return problems.size;
+  return [...problems];
 }
