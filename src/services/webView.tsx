@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { WebView } from 'react-native-webview';
 import { colors } from '../theme/tokens';
 
-export interface WebPageProps {
+interface WebPageProps {
   url: string;
   /** The page did not load, or the system ended its process. */
   onFailure(): void;

@@ -26,10 +26,11 @@ import { opResultSchema } from '../../../domain/schemas/opResult';
 import { participantSchema } from '../../../domain/schemas/participant';
 import { teamSchema } from '../../../domain/schemas/team';
 import { subscribeToDocument, subscribeToQuery, type ListenerUpdate } from './parsedListeners';
+import { retainStandingBids } from './standingBids';
 import { createDeniedError, type Observer } from './subscribeWithRetry';
 
-/** Each connection is billed for these. Only a bid among the host's can be undone. */
-const RECENT_BID_COUNTS = { host: 50, guest: 25 };
+/** Downloaded on each connection. The host's is larger, so the winner of a tie can be undone. */
+const RECENT_BID_COUNTS = { host: 20, guest: 8 };
 
 /**
  * Listens to an auction and the collections that the user's role needs, and publishes them as one
@@ -45,6 +46,7 @@ export function subscribeToAuction(
   const collections: Partial<AuctionCollections> = {};
   const unsyncedCollections = new Set<CollectionName>();
   let auctionUpdate: ListenerUpdate<Auction | null> | undefined;
+  let publishedBids: AuctionState['bids'] = {};
   let hasRoleListeners = false;
   let hasChanges = false;
 
@@ -89,7 +91,9 @@ export function subscribeToAuction(
     if (auction && unsyncedCollections.size > 0) return;
 
     if (auction && !auction.isDeleting && collections.participants?.[userId]) {
-      observer.onValue(createAuctionState(auction, collections));
+      const state = createAuctionState(auction, collections);
+      publishedBids = retainStandingBids(state, publishedBids);
+      observer.onValue({ ...state, bids: publishedBids });
     } else {
       observer.onError(createDeniedError(`auctionId=${auctionId} is deleted or was left`));
     }
