@@ -98,7 +98,7 @@ export class AuctionDraft {
     const lots = this.getWritableCollection('lots');
     const lotCounts = { ...this.auction.lotCounts };
     let { latestLot, maxLotOrder, minPendingBasePrice } = this.auction;
-    let isPoolChanged = false;
+    let canMinPriceChange = false;
 
     for (const [lotId, lot] of replacements) {
       const previousLot = lots[lotId];
@@ -111,12 +111,14 @@ export class AuctionDraft {
         delete lots[lotId];
       }
       if (latestLot?.id === lotId) latestLot = lot;
-      isPoolChanged ||= previousLot?.status === 'pending' || lot?.status === 'pending';
+      const wasCheapest =
+        previousLot?.status === 'pending' && previousLot.basePrice === minPendingBasePrice;
+      canMinPriceChange ||= wasCheapest || lot?.status === 'pending';
       if (lot?.status === 'pending') this.cheapestLotIds.clear();
       else this.cheapestLotIds.delete(lotId);
     }
 
-    if (isPoolChanged && this.cheapestLotIds.size === 0) minPendingBasePrice = this.scanPool();
+    if (canMinPriceChange && this.cheapestLotIds.size === 0) minPendingBasePrice = this.scanPool();
     this.updateAuction({ lotCounts, latestLot, maxLotOrder, minPendingBasePrice });
   }
 

@@ -5,7 +5,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { mapValues, once as callOnce } from 'es-toolkit';
+import { attempt, mapValues, once as callOnce } from 'es-toolkit';
 import { context as createBuildContext } from 'esbuild';
 import { getBundleOptions } from '../../functions/bundle';
 import { findFreePort, requireFirebaseCli } from '../prerequisites';
@@ -122,6 +122,8 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
   const stopEmulators = callOnce(async () => {
     interruptCli();
     await Promise.all([exitPromise, bundler.dispose()]);
+    // Stopped while it reloads the functions, the CLI leaves a process behind in its group.
+    attempt(() => process.kill(-Number(cliProcess.pid)));
     await fs.rm(runDirectory, { recursive: true, force: true });
   });
   process.once('exit', interruptCli);

@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createAuctionState, type AuctionState } from '../../../domain/auctionState';
 import type { Auction } from '../../../domain/schemas/auction';
@@ -57,7 +58,10 @@ export function writeAuctionChanges(
     revision: stored.auction.revision + 1,
     updatedAt: Date.now(),
   };
-  writer.update(getAuctionReference(auction.id), auction, { lastUpdateTime: stored.updateTime });
+  const changedFields = pickBy(auction, (value, field) => value !== stored.auction[field]);
+  writer.update(getAuctionReference(auction.id), changedFields, {
+    lastUpdateTime: stored.updateTime,
+  });
   writeCollectionChanges(writer, change);
   if (stored.access.castToken) writeCastView(writer, stored.access.castToken, change);
   writeFormerNames(writer, change);

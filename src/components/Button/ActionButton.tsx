@@ -23,7 +23,7 @@ const VARIANTS = {
 
 /** Not dimmed, because the label of a disabled button often gives the reason. */
 const DISABLED_APPEARANCES = {
-  filled: { className: 'border-transparent bg-text/10', tone: 'textSubtle' },
+  filled: { className: 'border-transparent bg-actionText/15', tone: 'textSubtle' },
   link: { className: 'border-transparent', tone: 'textSubtle' },
 } satisfies Record<string, Appearance>;
 

@@ -15,7 +15,7 @@ export function LoadingSkeleton({ blockHeights }: { blockHeights: readonly numbe
     <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity }}>
       <View className="gap-3">
         {blockHeights.map((height, index) => (
-          <View key={index} className="rounded-card bg-text/10" style={{ height }} />
+          <View key={index} className="rounded-card bg-actionText/15" style={{ height }} />
         ))}
       </View>
     </Animated.View>

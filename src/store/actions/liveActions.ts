@@ -1,4 +1,4 @@
-import { minBy, sample } from 'es-toolkit';
+import { sample } from 'es-toolkit';
 import { getOpenLot } from '../../../domain/auctionState';
 import type { Sale } from '../../../domain/ops/sales';
 import type { RefusalReason } from '../../../domain/refusals';
@@ -11,9 +11,9 @@ import {
   selectAuction,
   selectIsAwaitingBids,
   selectIsAwaitingClose,
+  selectPendingLots,
 } from '../selectors/auctionSelectors';
 import { selectIsFresh } from '../selectors/connectionSelectors';
-import { selectOptimisticState } from '../selectors/optimisticState';
 import type { RootState } from '../types';
 import { enqueueOp, type HostAction } from './enqueueOps';
 
@@ -49,10 +49,9 @@ export const openLot =
 export const openNextLot =
   (auctionId: string): HostAction =>
   (dispatch, getState) => {
-    const state = selectOptimisticState(getState(), auctionId);
-    const pendingLots = Object.values(state?.lots ?? {}).filter(lot => lot.status === 'pending');
-    const isDraw = state?.auction.format === 'number';
-    const lot = isDraw ? sample(pendingLots) : minBy(pendingLots, ({ order }) => order);
+    const pendingLots = selectPendingLots(getState(), auctionId);
+    const isDraw = selectAuction(getState(), auctionId)?.format === 'number';
+    const lot = isDraw ? sample(pendingLots) : pendingLots[0];
     return lot ? dispatch(openLot(auctionId, lot)) : createRefusal('lot not pending');
   };
 

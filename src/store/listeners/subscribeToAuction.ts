@@ -29,8 +29,8 @@ import { subscribeToDocument, subscribeToQuery, type ListenerUpdate } from './pa
 import { retainStandingBids } from './standingBids';
 import { createDeniedError, type Observer } from './subscribeWithRetry';
 
-/** Downloaded on each connection. The host's is larger, so the winner of a tie can be undone. */
-const RECENT_BID_COUNTS = { host: 20, guest: 8 };
+/** Downloaded on each connection. The host's is larger, since it can undo only a bid that it has. */
+const RECENT_BID_COUNTS = { host: 12, guest: 6 };
 
 /**
  * Listens to an auction and the collections that the user's role needs, and publishes them as one
@@ -46,7 +46,7 @@ export function subscribeToAuction(
   const collections: Partial<AuctionCollections> = {};
   const unsyncedCollections = new Set<CollectionName>();
   let auctionUpdate: ListenerUpdate<Auction | null> | undefined;
-  let publishedBids: AuctionState['bids'] = {};
+  let publishedState: AuctionState | undefined;
   let hasRoleListeners = false;
   let hasChanges = false;
 
@@ -92,8 +92,8 @@ export function subscribeToAuction(
 
     if (auction && !auction.isDeleting && collections.participants?.[userId]) {
       const state = createAuctionState(auction, collections);
-      publishedBids = retainStandingBids(state, publishedBids);
-      observer.onValue({ ...state, bids: publishedBids });
+      publishedState = retainStandingBids(state, publishedState ?? state);
+      observer.onValue(publishedState);
     } else {
       observer.onError(createDeniedError(`auctionId=${auctionId} is deleted or was left`));
     }
