@@ -1,6 +1,6 @@
 /** Packages that ship ES modules or untranspiled source. */
 const UNTRANSPILED_PACKAGES = [
-  '@firebase',
+  '@firebase/(?!firestore)',
   '@gorhom',
   '@react-native',
   '@react-navigation',
@@ -37,6 +37,7 @@ module.exports = {
   testTimeout: 90_000,
   // The emulators need a core too.
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { displayName: 'domain', ...inNode, testMatch: matchAreas('domain', 'unit') },
     {

@@ -49,6 +49,13 @@ test("a sale to a bidder's bid is added to the team's spent on the bidder's devi
   expect(bidder.getAuctionState(auctionId).teams['team-1'].spent).toBe(110);
 });
 
+async function waitForDecidedBids(auctionId, bidCount) {
+  for (;;) {
+    const bids = await readBidsInCommitOrder(auctionId);
+    if (bids.filter(bid => bid.state !== 'pending').length === bidCount) return bids;
+  }
+}
+
 test('of twenty simultaneous equal bids, the earliest is accepted and nineteen are outbid', async () => {
   const owners = [];
   while (owners.length < 20) owners.push(await seedUser());
@@ -59,12 +66,8 @@ test('of twenty simultaneous equal bids, the earliest is accepted and nineteen a
   const bidders = await Promise.all(owners.map(owner => connectClient(owner, auctionId)));
 
   await Promise.all(bidders.map(bidder => bidder.placeBid(auctionId, 110)));
-  await bidders[0].waitForConfirmedState(
-    auctionId,
-    ({ bids }) => Object.values(bids).filter(bid => bid.state !== 'pending').length === 20,
-  );
 
-  const bids = await readBidsInCommitOrder(auctionId);
+  const bids = await waitForDecidedBids(auctionId, 20);
   expect(bids.map(bid => bid.rejectReason ?? bid.state)).toEqual([
     'accepted',
     ...Array(19).fill('outbid'),

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useRef, type CSSProperties } from 'react';
 import { ActionButton } from '../../src/components/Button/ActionButton';
 import { Sheet } from '../../src/components/Sheet/Sheet';

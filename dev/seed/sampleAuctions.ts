@@ -1,4 +1,5 @@
-import { addDays, set as setDateFields } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set as setDateFields } from 'date-fns/set';
 import { range } from 'es-toolkit';
 import type { AuctionFixture, LotFixture } from '../fixtures/auctionFixtures';
 import { getPlayerName, getTeamName } from '../fixtures/sampleNames';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { difference, partition, sortBy } from 'es-toolkit';
 import { isNoticeExpired, type StartNotice } from '../../domain/notifications/startNotices';
 import type { LocalNotification } from '../services/pushService';

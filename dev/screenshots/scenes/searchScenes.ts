@@ -1,4 +1,6 @@
-import { addDays, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { once } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import type { AuctionSettings } from '../../../domain/schemas/auction';

@@ -13,7 +13,7 @@ import { AmountField } from '../Input/AmountField';
 import { getNextKeyProps } from '../Input/returnKey';
 import { TextField } from '../Input/TextField';
 import { Sheet } from '../Sheet/Sheet';
-import { formatAmountInput } from './amountInput';
+import { formatAmountInput } from '../Input/amountInput';
 import { createNumbersFormSchema, getDefaultBasePrice } from './lotForm';
 
 function getSubmitLabel(firstNumber: number, count: number | undefined): string {

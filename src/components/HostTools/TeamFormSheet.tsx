@@ -15,7 +15,7 @@ import { AmountField } from '../Input/AmountField';
 import { getNextKeyProps } from '../Input/returnKey';
 import { TextField } from '../Input/TextField';
 import { Sheet } from '../Sheet/Sheet';
-import { formatAmountInput } from './amountInput';
+import { formatAmountInput } from '../Input/amountInput';
 import { TeamColorPicker } from './TeamColorPicker';
 import { createTeamFormSchema, SQUAD_SIZE_LABELS } from './teamForm';
 

@@ -5,7 +5,7 @@ import { getRemainingBudget } from '../../../domain/bidding';
 import type { AmountUnit, Auction } from '../../../domain/schemas/auction';
 import type { Lot } from '../../../domain/schemas/lot';
 import type { Team } from '../../../domain/schemas/team';
-import { formatAmountInput } from './amountInput';
+import { formatAmountInput } from '../Input/amountInput';
 
 /** A sold lot starts from its sale, the open lot from its top bid, and any other from its base. */
 export function getSaleDefaults(auction: Auction, lot: Lot) {

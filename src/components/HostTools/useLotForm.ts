@@ -8,7 +8,7 @@ import { addLots } from '../../store/actions/setupActions';
 import { useAuctionSelector } from '../../store/hooks';
 import { selectLots } from '../../store/selectors/auctionSelectors';
 import { enqueueToast } from '../Feedback/toasts';
-import { formatAmountInput } from './amountInput';
+import { formatAmountInput } from '../Input/amountInput';
 import { getDefaultBasePrice, getRoleSuggestions, lotFormSchema } from './lotForm';
 
 /** Edits `lot`, or adds lots if there is none. */

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 /** "8 Jan", with the year if it is not the current one. */
 export function formatDay(time: number, now: number): string {

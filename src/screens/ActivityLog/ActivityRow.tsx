@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
 import { describeActivity } from '../../../domain/activityWording';
 import type { Auction } from '../../../domain/schemas/auction';

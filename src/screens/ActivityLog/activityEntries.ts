@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { orderBy } from 'es-toolkit';
 import type { OpType } from '../../../domain/schemas/op';
 import type { OpResult, OpSummary } from '../../../domain/schemas/opResult';

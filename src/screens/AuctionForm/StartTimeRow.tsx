@@ -1,4 +1,5 @@
-import { addHours, startOfHour } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';

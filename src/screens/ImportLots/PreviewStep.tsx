@@ -12,7 +12,7 @@ import { FORMAT_WORDING, formatCount } from '../../../domain/wording';
 import { ActionButton } from '../../components/Button/ActionButton';
 import { IconButton } from '../../components/Button/IconButton';
 import { Banner } from '../../components/Feedback/Banner';
-import { formatAmountInput } from '../../components/HostTools/amountInput';
+import { formatAmountInput } from '../../components/Input/amountInput';
 import { getDefaultBasePrice } from '../../components/HostTools/lotForm';
 import { AmountField } from '../../components/Input/AmountField';
 import { FieldError } from '../../components/Input/FieldError';

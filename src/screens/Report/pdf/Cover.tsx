@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { formatAuctionAmount } from '../../../../domain/amountFormat';
 import { getLotTitle } from '../../../../domain/lotText';
 import type { Report } from '../../../../domain/report/buildReport';
