@@ -1,11 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { registerCleanup } from './cleanup';
 import { createTestServices } from './testServices';
 
-/** Waits for an enabled control and presses it. */
+/** Waits for an enabled control and presses it in the same tick, before a render can replace it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 }
 
 export function pressButton(name) {

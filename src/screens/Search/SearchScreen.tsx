@@ -79,6 +79,11 @@ export function SearchScreen() {
         />
         <StaleResultsBanner search={search} />
       </View>
+      <RecentSearches
+        searches={recentSearches}
+        onSelect={submitSearch}
+        onChange={setRecentSearches}
+      />
       <SectionGrid
         // A new query starts at the top of its list.
         key={search.queryText}
@@ -94,13 +99,6 @@ export function SearchScreen() {
             tintColor={colors.actionText}
             colors={[colors.actionText]}
             progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
-        ListHeaderComponent={
-          <RecentSearches
-            searches={recentSearches}
-            onSelect={submitSearch}
-            onChange={setRecentSearches}
           />
         }
         ListEmptyComponent={<EmptyResults search={search} />}
