@@ -1,4 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../components/Text/AppText';
 import { usePaneCount } from '../../hooks/usePaneCount';
 
 const MIN_REGULAR_HEIGHT = 740;
@@ -38,8 +40,10 @@ const STAGE_SIZES = {
 
 /** The sizes in points that fit the window: a short phone, a tall phone or a tablet. */
 export function useStageSizes() {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const paneCount = usePaneCount();
-  if (height < MIN_REGULAR_HEIGHT) return STAGE_SIZES.compact;
+  // Large text needs the room that the artwork and the team grid would take.
+  const textScale = clamp(fontScale, 1, MAX_TEXT_SCALE);
+  if (height < MIN_REGULAR_HEIGHT * textScale) return STAGE_SIZES.compact;
   return paneCount === 1 ? STAGE_SIZES.regular : STAGE_SIZES.large;
 }

@@ -27,7 +27,7 @@ export function BidButton({
   const isPressable = canBid && !isLocked;
   const disabledClass = isLeading
     ? 'border-success/50 bg-success/15'
-    : 'border-border bg-surfaceRaised';
+    : 'border-transparent bg-actionText/15';
   return (
     <Pressable
       role="button"
