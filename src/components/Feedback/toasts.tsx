@@ -1,17 +1,25 @@
+import { clsx } from 'clsx';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../Text/AppText';
 
+// Both positions leave the header's buttons free. A success is followed by the user's next tap, so
+// it also leaves the tabs under the header free.
+const OVER_HEADER_TITLE = 'px-[70px]';
+const BELOW_HEADER = 'px-gutter pt-14';
+
+const styles = StyleSheet.create({ frame: { pointerEvents: 'box-none' } });
+
 const TOAST_KINDS = {
-  success: { Icon: CircleCheck, color: colors.success },
-  error: { Icon: CircleAlert, color: colors.danger },
-  info: { Icon: Bell, color: colors.highlight },
+  success: { Icon: CircleCheck, color: colors.success, positionClass: OVER_HEADER_TITLE },
+  error: { Icon: CircleAlert, color: colors.danger, positionClass: BELOW_HEADER },
+  info: { Icon: Bell, color: colors.highlight, positionClass: BELOW_HEADER },
 };
 type ToastKind = keyof typeof TOAST_KINDS;
 
@@ -42,9 +50,13 @@ function renderToast(
   kind: ToastKind,
   { text1, text2, isVisible, onPress }: ToastConfigParams<unknown>,
 ) {
-  const { Icon, color } = TOAST_KINDS[kind];
+  const { Icon, color, positionClass } = TOAST_KINDS[kind];
   return (
-    <View aria-hidden={!isVisible} className="w-full max-w-readable px-gutter">
+    <View
+      aria-hidden={!isVisible}
+      className={clsx('w-full max-w-readable', positionClass)}
+      style={styles.frame}
+    >
       <Pressable
         role="alert"
         onPress={onPress}
@@ -71,8 +83,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: params => renderToast('info', params),
 };
 
-/** Keeps a toast below the buttons of a ScreenHeader. */
-const TOP_OFFSET = 64;
+const TOP_OFFSET = 8;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost() {
