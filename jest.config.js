@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const COMMON_SETUP_FILES = [
+  './__tests__/support/workerEmulators.ts',
   './__tests__/support/cleanup.ts',
   './__tests__/support/failOnConsole.ts',
 ];

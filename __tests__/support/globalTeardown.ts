@@ -1,3 +1,3 @@
 export default async function tearDownEmulators() {
-  await globalThis.emulators?.stopEmulators();
+  await Promise.all(globalThis.workerEmulators.map(emulators => emulators.stopEmulators()));
 }

@@ -36,6 +36,7 @@ interface EmulatorOptions {
 }
 
 export interface RunningEmulators {
+  address: EmulatorAddress;
   logPath: string;
   stopEmulators(): Promise<void>;
 }
@@ -88,6 +89,7 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
     firestore: await findFreePort(),
     functions: await findFreePort(),
   };
+  const address = { host: LOOPBACK_HOST, ports };
   const runDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'gavelday-'));
   await writeProject(runDirectory, ports);
 
@@ -101,7 +103,7 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
   await (options.isWatching ? bundler.watch() : bundler.dispose());
 
   // The functions inherit this, and build the cast URL from it.
-  process.env[ADDRESS_VARIABLE] = JSON.stringify({ host: LOOPBACK_HOST, ports });
+  process.env[ADDRESS_VARIABLE] = JSON.stringify(address);
   const cliProcess = spawn(
     cliPath,
     ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
@@ -138,7 +140,7 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<Run
     await stopEmulators();
     throw new Error(`The Firebase emulators did not start:\n${log}`);
   }
-  return { logPath, stopEmulators };
+  return { address, logPath, stopEmulators };
 }
 
 /** Runs `task` with emulators of its own, unless a parent process has already started some. */
