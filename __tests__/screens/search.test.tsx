@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../../dev/seed/adminDatabase';
 import { seedAuction } from '../../dev/seed/seedAuction';
 import { seedUser } from '../../dev/seed/seedUser';
@@ -60,5 +60,7 @@ test('a search that failed offline runs again on reconnecting', async () => {
 
   services.network.setAvailable(true);
 
-  expect(await screen.findByRole('button', { name: /^Reconnect Open/ })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Reconnect Open/ })).toBeOnTheScreen(),
+  );
 });

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { chunk, range } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePaneCount } from '../../hooks/usePaneCount';
 import { SectionLabel } from '../Text/SectionLabel';
@@ -20,6 +20,8 @@ interface SectionGridProps<Item> extends Omit<
   sections: GridSection<Item>[];
   getKey(item: Item): string;
   renderCard(item: Item): ReactNode;
+  /** A change scrolls to the top. Unlike `key`, it keeps a card that is being tapped mounted. */
+  scrollResetKey?: string;
 }
 
 /** Titled sections of cards: a list on a phone and a grid on a tablet. Empty sections are omitted. */
@@ -27,8 +29,14 @@ export function SectionGrid<Item>({
   sections,
   getKey,
   renderCard,
+  scrollResetKey,
   ...listProps
 }: SectionGridProps<Item>) {
+  const listRef = useRef<FlashListRef<GridRow<Item>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   const columnCount = usePaneCount();
   const rows = sections.flatMap(section =>
     chunk(section.items, columnCount).map((items, index) => ({
@@ -38,6 +46,7 @@ export function SectionGrid<Item>({
   );
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={row => row.items.map(getKey).join()}
       maintainVisibleContentPosition={{ disabled: true }}

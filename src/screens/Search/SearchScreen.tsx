@@ -85,8 +85,7 @@ export function SearchScreen() {
         onChange={setRecentSearches}
       />
       <SectionGrid
-        // A new query starts at the top of its list.
-        key={search.queryText}
+        scrollResetKey={search.queryText}
         sections={groupListings(search.listings)}
         getKey={listing => listing.id}
         renderCard={renderCard}
